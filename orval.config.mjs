@@ -1,0 +1,19 @@
+import {defineConfig} from 'orval';
+
+export default defineConfig({
+  courier: {
+    input: {
+      target: 'server/openapi.json',
+      filters: {tags: ['courier']},
+    },
+    output: {
+      target: 'src/shared/api/generated.ts',
+      client: 'axios',
+      formatter: 'prettier',
+      override: {
+        title: () => 'CourierApi',
+        header: () => ['Generated from server/openapi.json by `npm run generate:api`. Do not edit.'],
+      },
+    },
+  },
+});
