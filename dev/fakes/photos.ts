@@ -1,0 +1,56 @@
+import type {Camera, CameraResult, PhotoFiles} from '@/shared/services/photos';
+
+import {createFakeKeyValueStorage, type StorageBackend, type StorageFailureControls} from './storage';
+
+export type CameraStatus = CameraResult['status'];
+
+interface FakeCamera extends Camera {
+  setResultStatus(status: CameraStatus): void;
+  getLaunchCount(): number;
+}
+
+interface FakePhotoFiles extends PhotoFiles, StorageFailureControls {
+  getFileNames(): string[];
+}
+
+function createTemporaryUri(launchCount: number): string {
+  return `file:///cache/photo-${launchCount}.jpg`;
+}
+
+export function createFakeCamera(createPhotoUri = createTemporaryUri): FakeCamera {
+  let status: CameraStatus = 'captured';
+  let launchCount = 0;
+
+  return {
+    async takePhoto() {
+      launchCount += 1;
+      return status === 'captured' ? {status, uri: createPhotoUri(launchCount)} : {status};
+    },
+    setResultStatus(nextStatus) {
+      status = nextStatus;
+    },
+    getLaunchCount: () => launchCount,
+  };
+}
+
+/** A file's content is the URI that the camera returned, so a test can tell which photo was uploaded. */
+export function createFakePhotoFiles(backend: StorageBackend = new Map()): FakePhotoFiles {
+  const storage = createFakeKeyValueStorage(backend);
+
+  return {
+    moveFromCamera: (temporaryUri, fileName) => storage.setItem(fileName, temporaryUri),
+    hasFile: async fileName => (await storage.getItem(fileName)) !== null,
+    removeFile: fileName => storage.removeItem(fileName),
+    getUri: fileName => backend.get(fileName) ?? `file:///documents/${fileName}`,
+    async createUploadPart(fileName) {
+      const content = await storage.getItem(fileName);
+      if (content === null) {
+        throw new Error(`Photo file ${fileName} does not exist`);
+      }
+      return new Blob([content], {type: 'image/jpeg'});
+    },
+    getFileNames: () => [...backend.keys()],
+    setReadFailure: storage.setReadFailure,
+    setWriteFailure: storage.setWriteFailure,
+  };
+}
