@@ -2,7 +2,7 @@ import type {Camera, CameraResult, PhotoFiles} from '@/shared/services/photos';
 
 import {createFakeKeyValueStorage, type StorageBackend, type StorageFailureControls} from './storage';
 
-export type CameraStatus = CameraResult['status'];
+type CameraStatus = CameraResult['status'];
 
 interface FakeCamera extends Camera {
   setResultStatus(status: CameraStatus): void;

@@ -1,0 +1,3 @@
+interface ImportMetaEnv {
+  readonly PREVIEW_API_URL?: string;
+}
