@@ -7,7 +7,8 @@ export default defineConfig({
       filters: {tags: ['courier']},
     },
     output: {
-      target: 'src/shared/api/generated.ts',
+      // `npm run check:api` generates a second copy to compare with the committed one.
+      target: process.env.API_CLIENT_PATH ?? 'src/shared/api/generated.ts',
       client: 'axios',
       formatter: 'prettier',
       override: {

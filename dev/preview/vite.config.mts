@@ -46,7 +46,7 @@ export default defineConfig(({command}) => {
       emptyOutDir: true,
       // The app is one bundle, as on the phone.
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: {moduleTypes},
+      rolldownOptions: {moduleTypes, checks: {bundlerTimings: false}},
     },
   };
 });

@@ -1,7 +1,7 @@
 import type {Position} from '@/shared/api/generated';
 
 import {INITIAL_POSITION} from '../../fakes/location';
-import {type BackOfficeAction, type Destination, fetchDestinations, runBackOfficeAction} from '../devApi';
+import {fetchDestinations, runBackOfficeAction, type BackOfficeAction, type Destination} from '../devApi';
 import type {SimulatedDevice} from '../device/types';
 import {ButtonGroup, Card} from './controls';
 import {useCourierRequest} from './useCourierRequest';

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Signal from 'lucide-react-native/icons/signal';
-import {type ReactNode, useEffect, useState} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 
 import styles from './PhoneFrame.module.css';
 

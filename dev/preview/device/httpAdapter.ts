@@ -1,4 +1,4 @@
-import axios, {type AxiosAdapter, AxiosError, type AxiosResponse} from 'axios';
+import axios, {AxiosError, type AxiosAdapter, type AxiosResponse} from 'axios';
 
 import type {CodeRequest, Profile} from '@/shared/api/generated';
 
@@ -18,7 +18,7 @@ export const httpAdapter: AxiosAdapter = async config => {
 };
 
 /** An adapter sees both bodies as JSON text, so each is cast to the generated type of its route. */
-async function trackSession({config, data}: AxiosResponse<string, string>): Promise<void> {
+async function trackSession({config, data}: AxiosResponse): Promise<void> {
   switch (config.url) {
     case '/auth/code': {
       const {phone} = JSON.parse(String(config.data)) as CodeRequest;
@@ -29,7 +29,7 @@ async function trackSession({config, data}: AxiosResponse<string, string>): Prom
       dismissSms();
       break;
     case '/me': {
-      const {courier} = JSON.parse(data) as Profile;
+      const {courier} = JSON.parse(String(data)) as Profile;
       activityStore.setState({courierPhone: courier.phone});
       break;
     }
