@@ -7,6 +7,7 @@ import type {MapViewProps} from '@/shared/services/components';
 
 /** The minimum distance from a marker's center to each edge. The bottom also clears the distance label. */
 export const MAP_PADDING = {top: 32, right: 56, bottom: 68, left: 56};
+export const MAP_LINE = {width: 4, dotSpacing: 9};
 
 /** About 300 m. Closer positions are drawn at this scale, so the markers converge on arrival. */
 const MIN_SPAN_DEGREES = 0.003;
@@ -47,9 +48,9 @@ function DottedLine({from, to, color, viewSize}: {from: Point; to: Point; color:
       <Path
         d={`M ${from.x} ${from.y} L ${to.x} ${to.y}`}
         stroke={color}
-        strokeWidth={4}
+        strokeWidth={MAP_LINE.width}
         strokeLinecap="round"
-        strokeDasharray="0.1 9"
+        strokeDasharray={[0.1, MAP_LINE.dotSpacing]}
       />
     </Svg>
   );
@@ -66,7 +67,7 @@ function CenteredMarker({point, marker}: {point: Point; marker: ReactElement}) {
 function projectPositions(store: Position, courier: Position, size: Size): {store: Point; courier: Point} {
   const width = size.width - MAP_PADDING.left - MAP_PADDING.right;
   const height = size.height - MAP_PADDING.top - MAP_PADDING.bottom;
-  const center = {x: MAP_PADDING.left + width / 2, y: MAP_PADDING.top + height / 2};
+  const center = {x: (MAP_PADDING.left - MAP_PADDING.right) / 2, y: (MAP_PADDING.top - MAP_PADDING.bottom) / 2};
 
   const degreesEast = (store.lng - courier.lng) * Math.cos((store.lat * Math.PI) / 180);
   const degreesNorth = store.lat - courier.lat;
