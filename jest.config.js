@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  'expo/virtual',
   'fast-check',
   'pure-rand',
 ];
