@@ -1,5 +1,4 @@
 import {createRoot} from 'react-dom/client';
-import {TextInput} from 'react-native';
 
 import {App} from '@/app/App';
 
@@ -7,6 +6,7 @@ import {SmsBanner} from './components/SmsBanner';
 import {DesktopPreview} from './desktop/DesktopPreview';
 import {createPreviewServices} from './device/services';
 import {simulatedDevice} from './device/simulatedDevice';
+import {installPolyfills} from './polyfills';
 
 const wideWindowQuery = window.matchMedia('(min-width: 820px)');
 const container = document.getElementById('root');
@@ -16,8 +16,7 @@ if (!container) {
 const root = createRoot(container);
 
 function renderApp(): void {
-  // BottomSheetTextInput calls this method on blur, and react-native-web lacks it.
-  Object.assign(TextInput.State, {currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus')});
+  installPolyfills();
   document.body.classList.toggle('framed', window.frameElement !== null);
   window.simulatedDevice = simulatedDevice;
 
