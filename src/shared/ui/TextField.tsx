@@ -1,0 +1,62 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import type {LucideIcon} from 'lucide-react-native';
+import {useState} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+
+import {createThemedStyles} from '@/shared/theme/theme';
+import {BUTTON_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
+import {useFont} from '@/shared/theme/useFont';
+
+import {Column} from './Column';
+import {FieldError} from './FieldError';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {Text} from './Text';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  icon?: LucideIcon;
+  errorMessage?: string;
+  /** Lets the enclosing sheet move above the keyboard. */
+  isInSheet?: boolean;
+}
+
+export function TextField({label, icon, errorMessage, isInSheet, style, ...inputProps}: TextFieldProps) {
+  const styles = useStyles();
+  const {fontFamily, fontSize} = useFont('heading', 'medium');
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+
+  return (
+    <Column gap="sm">
+      <Text variant="caption" weight="medium">
+        {label}
+      </Text>
+      <Row style={[styles.field, isFocused && styles.focused, errorMessage !== undefined && styles.invalid]}>
+        {icon && <Icon icon={icon} size={22} color="textSecondary" />}
+        <Input
+          {...inputProps}
+          aria-label={label}
+          allowFontScaling={false}
+          style={[styles.input, {fontFamily, fontSize}, style]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+      </Row>
+      <FieldError message={errorMessage} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  field: {
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: {borderColor: colors.primary},
+  invalid: {borderColor: colors.error},
+  input: {flex: 1, minWidth: 0, minHeight: BUTTON_HEIGHT, color: colors.text, outlineStyle: 'solid', outlineWidth: 0},
+}));
