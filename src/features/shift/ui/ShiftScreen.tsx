@@ -1,0 +1,41 @@
+import {OfflineBanner} from '@/entities/order/ui/OfflineBanner';
+import {EmergencyCard} from '@/features/emergency/ui/EmergencyCard';
+import {OfferList} from '@/features/offers/ui/OfferList';
+import {CancellationList} from '@/features/order/ui/CancellationList';
+import {CurrentOrderCard} from '@/features/order/ui/CurrentOrderCard';
+import {RejectionNotice} from '@/features/order/ui/RejectionNotice';
+import {PendingUploadCard} from '@/features/proof/ui/PendingUploadCard';
+import {Screen} from '@/shared/ui/Screen';
+
+import {useShiftScreen} from '../model/useShiftScreen';
+import {IdleStatus} from './IdleStatus';
+import {ShiftControls} from './ShiftControls';
+import {ShiftHeader} from './ShiftHeader';
+import {ShiftNotices} from './ShiftNotices';
+
+export function ShiftScreen() {
+  const {shift, order, pendingProof} = useShiftScreen();
+  if (!shift) {
+    return null;
+  }
+
+  const cards = (
+    <>
+      <EmergencyCard />
+      <CancellationList />
+      <RejectionNotice />
+      {order && pendingProof && <PendingUploadCard storeName={order.storeName} fileName={pendingProof.fileName} />}
+      {order && !pendingProof && <CurrentOrderCard order={order} />}
+      <ShiftNotices shift={shift} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ShiftHeader shift={shift} />
+      <OfflineBanner topic={order ? 'order' : 'offers'} />
+      <OfferList header={cards} emptyState={order ? null : <IdleStatus shift={shift} />} />
+      <ShiftControls shift={shift} />
+    </Screen>
+  );
+}
