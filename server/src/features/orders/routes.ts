@@ -16,7 +16,7 @@ export const orderRoutes = [
     access: courierAccess,
     params: idParamsSchema,
     response: respondWithJson(orderSchema),
-    handle: ({db}, {courierId, params}) => getOrder(db, courierId, params.id),
+    handle: (context, {courierId, params}) => getOrder(context, courierId, params.id),
   }),
   defineRoute({
     method: 'post',

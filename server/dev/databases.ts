@@ -1,0 +1,35 @@
+import {randomUUID} from 'node:crypto';
+import pg from 'pg';
+import {withConnection} from '../src/db/client.js';
+import {DEV_ENVIRONMENT} from './config.js';
+
+/** Returns the URL of a database with a unique name, on the PostgreSQL server of DATABASE_URL. */
+export function generateDatabaseUrl(namePrefix: string): string {
+  return replaceDatabaseName(DEV_ENVIRONMENT.DATABASE_URL, `${namePrefix}_${randomUUID().replaceAll('-', '')}`);
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  await withConnection(replaceDatabaseName(databaseUrl, 'postgres'), async client => {
+    const {rowCount} = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount === 0) {
+      await client.query(`create database ${pg.escapeIdentifier(name)}`);
+    }
+  });
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await withConnection(replaceDatabaseName(databaseUrl, 'postgres'), client =>
+    client.query(`drop database if exists ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`),
+  );
+}
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}

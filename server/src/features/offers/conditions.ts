@@ -1,0 +1,45 @@
+import {sql, type Placeholder, type SQL} from 'drizzle-orm';
+import {
+  couriers,
+  isOfferPending,
+  isOrderUnassigned,
+  isShiftActive,
+  offers,
+  orders,
+  shifts,
+} from '../../db/schema/index.js';
+import {hasCurrentOrder, isShiftOverdue} from '../shifts/conditions.js';
+
+/** The courier may be offered the order during the shift. For a query over orders, couriers and shifts. */
+export function isCourierEligible(now: Date | Placeholder): SQL {
+  return sql`(
+    ${isOrderUnassigned}
+    and ${couriers.status} = 'active'
+    and ${couriers.vehicle} = ${orders.transportMode}
+    and ${shifts.courierId} = ${couriers.id}
+    and ${shifts.zoneIds} @> array[${orders.zoneId}]
+    and ${isShiftActive}
+    and not ${isShiftOverdue(now)}
+    and not ${hasCurrentOrder}
+  )`;
+}
+
+/**
+ * The offer can be accepted. Dispatch takes no row locks, so it can create an offer just as its order is taken or its
+ * courier starts a break. The stored response alone is therefore not enough.
+ */
+export function isOfferOpen(now: Date | Placeholder): SQL {
+  return sql`(
+    ${isOfferPending}
+    and ${offers.expiresAt} > ${now}
+    and exists (
+      select from ${orders}, ${couriers}, ${shifts}
+      where ${orders.id} = ${offers.orderId} and ${couriers.id} = ${offers.courierId} and ${isCourierEligible(now)}
+    )
+  )`;
+}
+
+/** The offer is no longer open, but is still stored as pending. */
+export function isOfferStale(now: Date): SQL {
+  return sql`(${isOfferPending} and not ${isOfferOpen(now)})`;
+}

@@ -1,0 +1,96 @@
+import {and, desc, eq, isNotNull, not, or, sql} from 'drizzle-orm';
+import {createBatchLoader, matchAny} from '../../db/batching.js';
+import type {Database} from '../../db/client.js';
+import {
+  emergencyAlerts,
+  isOfferPending,
+  isOrderInProgress,
+  isShiftRunning,
+  offers,
+  orders,
+  shifts,
+  zones,
+} from '../../db/schema/index.js';
+import {getDistanceKm, type Position} from '../../lib/geo.js';
+import type {Clock} from '../../lib/time.js';
+import {isShiftOverdue} from '../shifts/conditions.js';
+import {isOfferOpen} from './conditions.js';
+import type {Offer, OfferPoll} from './schemas.js';
+
+const OFF_SHIFT_STATUS = {shift: null, currentOrder: null, latestEmergencyAlert: null};
+
+/** Loads poll responses by courier ID, with at most two prepared statements for a whole batch. */
+export function createPollLoader(db: Database, clock: Clock) {
+  const statusQuery = prepareStatusQuery(db);
+  const offerQuery = prepareOfferQuery(db);
+
+  return createBatchLoader(async (courierIds): Promise<OfferPoll[]> => {
+    const now = clock.now();
+    const statusRows = await statusQuery.execute({courierIds, now});
+    const statusByCourier = new Map(statusRows.map(row => [row.courierId, row]));
+
+    const idsWithOffers = statusRows.filter(row => row.hasPendingOffer).map(row => row.courierId);
+    const offerRows = idsWithOffers.length > 0 ? await offerQuery.execute({courierIds: idsWithOffers, now}) : [];
+
+    return courierIds.map(courierId => ({
+      ...(statusByCourier.get(courierId) ?? OFF_SHIFT_STATUS),
+      serverTime: now,
+      offers: offerRows.filter(row => row.courierId === courierId).map(toOffer),
+    }));
+  });
+}
+
+function prepareStatusQuery(db: Database) {
+  const latestAlert = db
+    .select({id: emergencyAlerts.id, acknowledgedAt: emergencyAlerts.acknowledgedAt})
+    .from(emergencyAlerts)
+    .where(eq(emergencyAlerts.shiftId, shifts.id))
+    .orderBy(desc(emergencyAlerts.sequence))
+    .limit(1)
+    .as('latest_alert');
+  const isCourierOffer = eq(offers.courierId, shifts.courierId);
+  const continuesRunning = or(not(isShiftOverdue(sql.placeholder('now'))), isNotNull(orders.id));
+
+  return db
+    .select({
+      courierId: shifts.courierId,
+      shift: {id: shifts.id, state: shifts.state},
+      currentOrder: {id: orders.id, state: orders.state},
+      latestEmergencyAlert: {id: latestAlert.id, acknowledgedAt: latestAlert.acknowledgedAt},
+      hasPendingOffer: sql<boolean>`exists (select from ${offers} where ${isCourierOffer} and ${isOfferPending})`,
+    })
+    .from(shifts)
+    .leftJoin(orders, and(eq(orders.courierId, shifts.courierId), isOrderInProgress))
+    .leftJoinLateral(latestAlert, sql`true`)
+    .where(and(matchAny(shifts.courierId, 'courierIds'), isShiftRunning, continuesRunning))
+    .prepare('select_poll_status');
+}
+
+function prepareOfferQuery(db: Database) {
+  return db
+    .select({
+      id: offers.id,
+      courierId: offers.courierId,
+      orderId: offers.orderId,
+      expiresAt: offers.expiresAt,
+      zoneName: zones.name,
+      storeName: orders.storeName,
+      storeLat: orders.storeLat,
+      storeLng: orders.storeLng,
+      customerPosition: {lat: orders.customerLat, lng: orders.customerLng},
+      fee: orders.fee,
+      payStoreAmount: orders.payStoreAmount,
+      currency: orders.currency,
+      transportMode: orders.transportMode,
+    })
+    .from(offers)
+    .innerJoin(orders, eq(orders.id, offers.orderId))
+    .innerJoin(zones, eq(zones.id, orders.zoneId))
+    .where(and(matchAny(offers.courierId, 'courierIds'), isOfferOpen(sql.placeholder('now'))))
+    .orderBy(offers.expiresAt, orders.sequence)
+    .prepare('select_poll_offers');
+}
+
+function toOffer({customerPosition, ...offer}: Omit<Offer, 'storeToCustomerKm'> & {customerPosition: Position}): Offer {
+  return {...offer, storeToCustomerKm: getDistanceKm({lat: offer.storeLat, lng: offer.storeLng}, customerPosition)};
+}
