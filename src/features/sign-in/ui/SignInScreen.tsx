@@ -6,7 +6,6 @@ import {useStore} from 'zustand';
 
 import {useSessionStore} from '@/entities/session/model/sessionStore';
 import type {ScreenProps} from '@/shared/navigation/routes';
-import {spacing} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {Column} from '@/shared/ui/Column';
 import {Notice} from '@/shared/ui/Notice';

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import PackageX from 'lucide-react-native/icons/package-x';
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -26,7 +25,7 @@ import {ProofImage} from './ProofImage';
 const THUMBNAIL_SIZE = 48;
 
 /** The list is virtualized, so each row draws its own slice of the day's card. */
-export const StatementRowView = memo(function StatementRowView({row}: {row: StatementRow}) {
+export function StatementRowView({row}: {row: StatementRow}) {
   const styles = useStyles();
   if (row.type === 'day') {
     return <DayHeading dayStart={row.dayStart} deliveredCount={row.deliveredCount} />;
@@ -38,7 +37,7 @@ export const StatementRowView = memo(function StatementRowView({row}: {row: Stat
       {isOrderItem(row.item) ? <OrderRow order={row.item} /> : <ManualEntryRow entry={row.item} />}
     </View>
   );
-});
+}
 
 function DayHeading({dayStart, deliveredCount}: {dayStart: number; deliveredCount: number}) {
   const {t} = useTranslation();
