@@ -63,6 +63,7 @@ async function showServiceNotification(content: NotificationContent): Promise<vo
       foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
       ongoing: true,
       autoCancel: false,
+      onlyAlertOnce: true,
     },
   });
 }

@@ -28,7 +28,13 @@ export function createNotificationService(
       await notifee.displayNotification({
         id,
         ...formatNotificationText(content),
-        android: {...ANDROID_NOTIFICATION_ICON, channelId: CHANNEL_ID, onlyAlertOnce: true},
+        android: {
+          ...ANDROID_NOTIFICATION_ICON,
+          channelId: CHANNEL_ID,
+          // Android 7 has no channels, and reads the importance from the notification.
+          importance: AndroidImportance.HIGH,
+          onlyAlertOnce: true,
+        },
         ios: {sound: 'default', interruptionLevel: 'timeSensitive'},
       });
     },
