@@ -19,12 +19,12 @@ const dayjsLocales = {
   },
 };
 
-/** Returns `m:ss`, or `h:mm:ss` from one hour. */
-export function formatTimer(totalSeconds: number): string {
+/** Returns `m:ss`, or `h:mm:ss` from one hour or with `hasHours`. */
+export function formatTimer(totalSeconds: number, {hasHours = false} = {}): string {
   const hours = Math.floor(totalSeconds / 3_600);
   const minutes = String(Math.floor(totalSeconds / 60) % 60);
   const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+  return hasHours || hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
 }
 
 /** Formats in the app's language and the phone's time zone. */

@@ -1,6 +1,4 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
-import Store from 'lucide-react-native/icons/store';
 import {useTranslation} from 'react-i18next';
 
 import {useOfflineStatus} from '@/shared/api/connectionStore';
@@ -10,11 +8,9 @@ import {useInputLock} from '@/shared/lib/useInputLock';
 import {useCompactLayout} from '@/shared/theme/useCompactLayout';
 import {Button} from '@/shared/ui/Button';
 import {Card} from '@/shared/ui/Card';
-import {CardHeading} from '@/shared/ui/CardHeading';
 import {Chip} from '@/shared/ui/Chip';
 import {Column} from '@/shared/ui/Column';
 import {Divider} from '@/shared/ui/Divider';
-import {IconBadge} from '@/shared/ui/IconBadge';
 import {LargeAmount} from '@/shared/ui/LargeAmount';
 import {Row} from '@/shared/ui/Row';
 import {Text} from '@/shared/ui/Text';
@@ -22,6 +18,7 @@ import {VehicleChip} from '@/shared/ui/VehicleChip';
 
 import {useOfferDistances} from '../model/useOfferDistances';
 import {OfferCountdown} from './OfferCountdown';
+import {OfferRoute} from './OfferRoute';
 
 interface OfferCardProps {
   offer: Offer;
@@ -94,33 +91,6 @@ function OfferTerms({offer}: {offer: Offer}) {
         ) : (
           <Chip label={t('order.nothingToPay')} />
         )}
-      </Row>
-    </>
-  );
-}
-
-function OfferRoute({offer}: {offer: Offer}) {
-  const {t} = useTranslation();
-  const {toStore, toCustomer} = useOfferDistances(offer);
-
-  return (
-    <>
-      <CardHeading
-        leading={<IconBadge icon={Store} tone="positive" size={36} />}
-        title={offer.storeName}
-        subtitle={offer.zoneName}
-        trailing={
-          <Text weight="medium" color={toStore ? 'text' : 'textSecondary'}>
-            {toStore ?? t('offers.locating')}
-          </Text>
-        }
-      />
-      <Row accessible>
-        <IconBadge icon={MapPin} size={36} />
-        <Column isFlexible>
-          <Text color="textSecondary">{t('offers.storeToCustomer')}</Text>
-        </Column>
-        <Text weight="medium">{toCustomer}</Text>
       </Row>
     </>
   );

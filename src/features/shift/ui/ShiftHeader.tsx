@@ -93,7 +93,12 @@ function ShiftTimes({shift, isCompact}: {shift: Shift; isCompact: boolean}) {
 
   return (
     <Column accessible style={styles.figure}>
-      <ElapsedTime since={getShiftInterval(shift).start} variant={isCompact ? 'title' : 'display'} color="onHeader" />
+      <ElapsedTime
+        since={getShiftInterval(shift).start}
+        hasHours
+        variant={isCompact ? 'title' : 'display'}
+        color="onHeader"
+      />
       <Text variant="caption" color={isOvertime ? 'accent' : 'onHeaderMuted'}>
         {t(isOvertime ? 'shift.wasDueAt' : 'shift.endsAt', {time: formatInstant(shift.plannedEnd, 'time')})}
       </Text>

@@ -29,6 +29,7 @@ export function TotalsCard({totals, days, selection}: TotalsCardProps) {
   const {formatAmount, formatWithCurrency} = useMoneyFormatter();
   const {currency, feeTotal, settlementTotal, closingBalance} = totals;
   const {period, isCurrent, selectDay} = selection;
+  const openingBalance = closingBalance - totals.netOwed;
   const balanceStatus = getBalanceStatus(closingBalance);
 
   return (
@@ -61,6 +62,9 @@ export function TotalsCard({totals, days, selection}: TotalsCardProps) {
           value={formatWithCurrency(totals.netOwed, currency)}
           isEmphasized
         />
+        {openingBalance !== 0 && (
+          <ValueRow label={t('statement.openingBalance')} value={formatAmount(openingBalance, currency)} />
+        )}
       </Column>
       <AmountBanner
         label={t(`balance.${isCurrent ? 'total' : 'past'}.${balanceStatus}`)}

@@ -335,6 +335,7 @@ export const ar: ArabicTranslation<typeof en> = {
     yourEarnings: 'أرباحك',
     handedIn: 'المسلَّم للمنصة',
     paidOut: 'المدفوع لك',
+    openingBalance: 'الرصيد السابق',
     netOwedToday: 'صافي ما عليك اليوم',
     netOwed: {day: 'صافي ما عليك لليوم', week: 'صافي ما عليك للأسبوع', month: 'صافي ما عليك للشهر'},
     corrections: {fee: 'تصحيح أجرة', cash_collected: 'تصحيح نقد محصَّل', store_paid: 'تصحيح دفعة متجر'},

@@ -301,6 +301,7 @@ export const en = {
     yourEarnings: 'Your earnings',
     handedIn: 'Handed in',
     paidOut: 'Paid out to you',
+    openingBalance: 'Balance from before',
     netOwedToday: 'Net owed today',
     netOwed: {day: 'Net owed this day', week: 'Net owed this week', month: 'Net owed this month'},
     corrections: {fee: 'Fee correction', cash_collected: 'Cash correction', store_paid: 'Store payment correction'},
