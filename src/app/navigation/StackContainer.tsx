@@ -25,7 +25,7 @@ export function StackContainer({initialRouteName, children}: PropsWithChildren<{
       onReady={() => display.hideSplashScreen()}>
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        screenOptions={{headerShown: false}}
+        screenOptions={{headerShown: false, statusBarStyle: 'light'}}
         screenLayout={renderOverlayHost}>
         {children}
       </Stack.Navigator>

@@ -3,6 +3,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {useState} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
+import {useLayoutDirection} from '@/shared/i18n/i18n';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {BUTTON_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
 import {useFont} from '@/shared/theme/useFont';
@@ -25,6 +26,8 @@ export function TextField({label, icon, errorMessage, isInSheet, style, ...input
   const styles = useStyles();
   const {fontFamily, fontSize} = useFont('heading', 'medium');
   const [isFocused, setIsFocused] = useState(false);
+  // Unlike Text, an iOS TextInput ignores the layout direction.
+  const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
 
   return (
@@ -38,7 +41,7 @@ export function TextField({label, icon, errorMessage, isInSheet, style, ...input
           {...inputProps}
           aria-label={label}
           allowFontScaling={false}
-          style={[styles.input, {fontFamily, fontSize}, style]}
+          style={[styles.input, {fontFamily, fontSize, textAlign}, style]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />

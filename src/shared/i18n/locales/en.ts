@@ -138,7 +138,7 @@ export const en = {
       },
       blocked: {
         title: 'Location access is off',
-        body: 'A shift needs your location. In Settings, allow location while using the app.',
+        body: 'A shift needs your location. In Settings, switch on Location Services and allow it while using the app.',
       },
       approximate: {
         title: 'Precise location is off',
