@@ -1,0 +1,70 @@
+import {runOnce} from 'graphile-worker';
+import {beforeEach, describe, expect, it, onTestFinished} from 'vitest';
+import {clock} from '../../test/clock.js';
+import {
+  createAlert,
+  createCourierOnShift,
+  createCourierWithOrder,
+  createOrder,
+  createScheduledCourier,
+} from '../../test/fixtures.js';
+import {listOffers, startShift} from '../../test/requests.js';
+import {collectManagementEvents, deleteQueuedJobs, queryRows, server} from '../../test/server.js';
+import {MINUTE_MS} from '../lib/time.js';
+import {startJobs} from './index.js';
+import {unlockAbandonedJobs} from './recovery.js';
+import {createWorkerOptions} from './worker.js';
+
+beforeEach(deleteQueuedJobs);
+
+describe('the job queue', () => {
+  it('sends an emergency before older messages', async () => {
+    const alert = await createAlert(await createCourierWithOrder('picked_up'));
+    server.management.messages.length = 0;
+
+    await runOnce({...createWorkerOptions(server.context), concurrency: 1});
+
+    expect(server.management.messages.at(-1)).toMatchObject({data: {id: alert.id}});
+  });
+
+  it.each([
+    [1, '21 seconds'],
+    [0, '8 seconds'],
+  ])('sends %i messages for a job that another process locked %s ago', async (expectedCount, lockAge) => {
+    const alert = await createAlert(await createCourierOnShift());
+    await queryRows(`update graphile_worker._private_jobs set locked_by = 'other', locked_at = now() - $1::interval`, [
+      lockAge,
+    ]);
+
+    await unlockAbandonedJobs(server.context);
+
+    expect(await collectManagementEvents('emergency.raised', alert.id)).toHaveLength(expectedCount);
+  });
+});
+
+describe('startJobs', () => {
+  async function startJobsForTest() {
+    const jobs = await startJobs(server.context);
+    onTestFinished(jobs.stop);
+  }
+
+  it('keeps dispatching offers', async () => {
+    await startJobsForTest();
+    const courier = await createScheduledCourier();
+    const order = await createOrder(courier.zoneId);
+
+    await startShift(courier);
+
+    await expect.poll(() => listOffers(courier)).toMatchObject([{orderId: order.id}]);
+  });
+
+  it('keeps escalating alerts', async () => {
+    await startJobsForTest();
+    const courier = await createCourierOnShift();
+    await createAlert(courier);
+
+    clock.advance(MINUTE_MS);
+
+    await expect.poll(() => server.sms.messages.some(({text}) => text.includes(courier.phone))).toBe(true);
+  });
+});
