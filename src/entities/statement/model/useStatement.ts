@@ -12,8 +12,11 @@ export function useToday(): number {
   return useClockValue(now => getPeriod('day', now).start);
 }
 
-/** `statement` is the latest one loaded, also from an earlier launch, even while `error` is set. */
-export function useStatement({start, end}: Period) {
+/**
+ * `statement` is the latest one loaded, even while `error` is set.
+ * Unless `isCached` is false, it can come from an earlier screen or launch.
+ */
+export function useStatement({start, end}: Period, {isCached = true} = {}) {
   const {api} = useSession();
   const {primaryCurrency} = useMoneyFormatter();
   const range = {from: new Date(start).toISOString(), to: new Date(end).toISOString()};
@@ -22,8 +25,9 @@ export function useStatement({start, end}: Period) {
     error,
     refetch,
   } = useQuery({
-    queryKey: ['statement', range],
+    queryKey: ['statement', range, {isCached}],
     queryFn: async () => (await api.getStatement(range)).data,
+    ...(!isCached && {persister: undefined, gcTime: 0}),
   });
 
   return {statement, totals: statement && listDisplayedTotals(statement, primaryCurrency), error, refetch};

@@ -114,8 +114,8 @@ function EarningsCard({shift}: {shift: Shift}) {
 function BalanceCards() {
   const {t} = useTranslation();
   const {formatWithCurrency} = useMoneyFormatter();
-  const {totals, error} = useStatement(getPeriod('day', useToday()));
   // The courier hands in cash by this figure, so a saved one from earlier in the day is left out.
+  const {totals, error} = useStatement(getPeriod('day', useToday()), {isCached: false});
   if (error) {
     return null;
   }
