@@ -1,4 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
+import {eq, max} from 'drizzle-orm';
 import {ledgerEntries, orderEvents, orders, shifts} from '../../src/db/schema/index.js';
 import type {CourierScope} from '../../src/features/couriers/lock.js';
 import {recordDeliveryEntries} from '../../src/features/ledger/order-entries.js';
@@ -23,22 +24,34 @@ const DELIVERY_TIMELINE = [
   {fromState: 'heading_to_customer', toState: 'delivered', minute: DELIVERY_MINUTES},
 ] as const;
 
-/** Inserts six weeks of shifts, with one day off and one settlement a week, and a short shift that has just ended. */
+/** Fills the time since the courier's latest ledger entry, at most six weeks, with shifts and weekly settlements. */
 export async function seedHistory(scope: CourierScope, timeZone: string): Promise<void> {
-  const {now} = scope;
-  for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo--) {
-    const start = addMilliseconds(now, -daysAgo * DAY_MS);
-    start.setUTCHours(SHIFT_START_HOUR_UTC, 0, 0, 0);
-    if (daysAgo % 7 === 4) {
+  const {tx, now, courier} = scope;
+  const [latestEntry] = await tx
+    .select({time: max(ledgerEntries.occurredAt)})
+    .from(ledgerEntries)
+    .where(eq(ledgerEntries.courierId, courier.id));
+  const missingShifts = planPastShifts(now).filter(({start}) => !latestEntry?.time || start > latestEntry.time);
+
+  for (const {start, end, hasSettlement} of missingShifts) {
+    if (hasSettlement) {
       await insertSettlement(scope, start);
     }
-    if (daysAgo % 7 !== 3) {
-      await insertEndedShift(scope, start, addMilliseconds(start, randomInt(6, 10) * HOUR_MS), timeZone);
-    }
+    await insertEndedShift(scope, start, end, timeZone);
   }
+}
 
+/** Returns six shifts a week, oldest first, and a short one that has just ended, so that today has deliveries. */
+function planPastShifts(now: Date): {start: Date; end: Date; hasSettlement: boolean}[] {
+  const dailyShifts = Array.from({length: HISTORY_DAYS}, (_value, index) => HISTORY_DAYS - index)
+    .filter(daysAgo => daysAgo % 7 !== 3)
+    .map(daysAgo => {
+      const start = addMilliseconds(now, -daysAgo * DAY_MS);
+      start.setUTCHours(SHIFT_START_HOUR_UTC, 0, 0, 0);
+      return {start, end: addMilliseconds(start, randomInt(6, 10) * HOUR_MS), hasSettlement: daysAgo % 7 === 4};
+    });
   const hourStart = getHourStart(now);
-  await insertEndedShift(scope, addMilliseconds(hourStart, -3 * HOUR_MS), hourStart, timeZone);
+  return [...dailyShifts, {start: addMilliseconds(hourStart, -3 * HOUR_MS), end: hourStart, hasSettlement: false}];
 }
 
 async function insertEndedShift(scope: CourierScope, start: Date, end: Date, timeZone: string): Promise<void> {

@@ -1,6 +1,5 @@
-import {eq} from 'drizzle-orm';
 import type {Context} from '../../src/context.js';
-import {couriers, ledgerEntries} from '../../src/db/schema/index.js';
+import {couriers} from '../../src/db/schema/index.js';
 import {withCourierLock} from '../../src/features/couriers/lock.js';
 import {ensureStartableShift} from '../actions.js';
 import {seedHistory} from './history.js';
@@ -10,7 +9,7 @@ import {seedZones} from './zones.js';
 
 /** Adds whatever sample data is missing, so it runs at every start. */
 export async function seedDatabase(context: Context): Promise<void> {
-  const {db, clock} = context;
+  const {db, clock, config} = context;
   await seedZones(db);
   await db
     .insert(couriers)
@@ -19,15 +18,7 @@ export async function seedDatabase(context: Context): Promise<void> {
 
   for (const {courier} of TEST_LOGINS.filter(login => login.hasShifts)) {
     await ensureStartableShift(context, courier);
-    await ensureHistory(context, courier.id);
+    await withCourierLock(context, courier.id, scope => seedHistory(scope, config.TIME_ZONE));
   }
   await writeMissingPhotos(context);
-}
-
-async function ensureHistory(context: Context, courierId: string): Promise<void> {
-  await withCourierLock(context, courierId, async scope => {
-    if ((await scope.tx.$count(ledgerEntries, eq(ledgerEntries.courierId, courierId))) === 0) {
-      await seedHistory(scope, context.config.TIME_ZONE);
-    }
-  });
 }
