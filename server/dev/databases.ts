@@ -29,7 +29,7 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

@@ -1,5 +1,6 @@
 import {exitWithError, waitForShutdownSignal} from '../src/process.js';
 import {createDevConfig} from './config.js';
+import {getDatabaseName} from './databases.js';
 import {startDevServer} from './server.js';
 import {createTemporaryStorage} from './temporary-storage.js';
 
@@ -9,7 +10,8 @@ async function main(): Promise<void> {
   try {
     const config = createDevConfig({LOG_LEVEL: 'error', ...process.env, ...storage.environment});
     const server = await startDevServer(config);
-    console.log(`Wardiya end-to-end server: http://${config.HOST}:${server.port}`);
+    const databaseName = getDatabaseName(config.DATABASE_URL);
+    console.log(`Wardiya end-to-end server: http://${config.HOST}:${server.port} (database ${databaseName})`);
 
     await shutdownSignal;
     await server.stop();

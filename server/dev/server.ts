@@ -35,7 +35,7 @@ export async function startDevServer(config: Config, onSms?: (message: SentSms) 
       .use('/dev', createDevRouter(context, sms, managementPush))
       .use(createApp(context)),
   );
-  const jobs = await startJobs(server.context);
+  const jobs = startJobs(server.context);
 
   return {
     ...server,

@@ -3,7 +3,7 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {createDatabaseIfMissing, dropDatabase, generateDatabaseUrl} from './databases.js';
 
-export interface TemporaryStorage {
+interface TemporaryStorage {
   environment: {DATABASE_URL: string; MEDIA_DIRECTORY: string};
   remove(): Promise<void>;
 }

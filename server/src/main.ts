@@ -20,7 +20,7 @@ async function main(): Promise<void> {
     managementPush: createManagementWebhook(config.MANAGEMENT_WEBHOOK_URL, config.MANAGEMENT_WEBHOOK_SECRET),
     media: await openMediaDirectory(config.MEDIA_DIRECTORY),
   });
-  const jobs = await startJobs(server.context);
+  const jobs = startJobs(server.context);
   logger.info({host: config.HOST, port: server.port}, 'Server started');
 
   await shutdownSignal;

@@ -1,24 +1,13 @@
-import {describe, expect, it, onTestFinished} from 'vitest';
-import {withMaintenanceConnection} from '../../dev/databases.js';
+import {describe, expect, it} from 'vitest';
 import {anonymous, createClient, expectError} from '../../test/client.js';
 import {createCourierOnShift, createOrder} from '../../test/fixtures.js';
+import {startDatabaseOutage} from '../../test/outage.js';
 import {server, startSecondServer} from '../../test/server.js';
 import {connectSocket} from '../../test/sockets.js';
 
-/** While unavailable, the test database refuses connections and has none, as during a restart of PostgreSQL. */
-async function setDatabaseAvailability(isAvailable) {
-  const name = new URL(server.environment.DATABASE_URL).pathname.slice(1);
-  await withMaintenanceConnection(async client => {
-    await client.query(`alter database ${name} allow_connections ${isAvailable}`);
-    if (!isAvailable) {
-      await client.query('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [name]);
-    }
-  });
-}
-
 async function interruptDatabase() {
-  await setDatabaseAvailability(false);
-  await setDatabaseAvailability(true);
+  const outage = await startDatabaseOutage();
+  await outage.end();
 }
 
 describe('GET /health', () => {
@@ -27,9 +16,7 @@ describe('GET /health', () => {
   });
 
   it('returns 503 while PostgreSQL is unreachable', async () => {
-    onTestFinished(() => setDatabaseAvailability(true));
-
-    await setDatabaseAvailability(false);
+    await startDatabaseOutage();
 
     expectError(await anonymous.get('/health'), 503, 'database_unavailable');
   });

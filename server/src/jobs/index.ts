@@ -1,4 +1,3 @@
-import {run} from 'graphile-worker';
 import type {Context} from '../context.js';
 import {escalateAlerts} from '../features/emergencies/escalation.js';
 import {dispatchOffers} from '../features/offers/dispatch.js';
@@ -6,7 +5,7 @@ import {reportUnassignedOrders} from '../features/orders/review.js';
 import {startInterval, type Stoppable} from '../lib/interval.js';
 import {SECOND_MS} from '../lib/time.js';
 import {retryEmergencyJobs, unlockAbandonedJobs} from './recovery.js';
-import {createWorkerOptions} from './worker.js';
+import {startWorker} from './worker.js';
 
 // Work that is due more often than cron's one minute. Every process runs it, and locks in PostgreSQL make that safe.
 const PERIODIC_TASKS = [
@@ -17,8 +16,8 @@ const PERIODIC_TASKS = [
   {task: unlockAbandonedJobs, intervalMs: 10 * SECOND_MS},
 ];
 
-export async function startJobs(context: Context): Promise<Stoppable> {
-  const worker = await run(createWorkerOptions(context));
+export function startJobs(context: Context): Stoppable {
+  const worker = startWorker(context);
   const intervals = PERIODIC_TASKS.map(({task, intervalMs}) =>
     startInterval(
       intervalMs,

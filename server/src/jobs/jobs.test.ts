@@ -1,5 +1,5 @@
 import {runOnce} from 'graphile-worker';
-import {beforeEach, describe, expect, it, onTestFinished} from 'vitest';
+import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {clock} from '../../test/clock.js';
 import {
   createAlert,
@@ -8,6 +8,7 @@ import {
   createOrder,
   createScheduledCourier,
 } from '../../test/fixtures.js';
+import {startDatabaseOutage} from '../../test/outage.js';
 import {listOffers, startShift} from '../../test/requests.js';
 import {collectManagementEvents, deleteQueuedJobs, queryRows, server} from '../../test/server.js';
 import {MINUTE_MS} from '../lib/time.js';
@@ -43,13 +44,12 @@ describe('the job queue', () => {
 });
 
 describe('startJobs', () => {
-  async function startJobsForTest() {
-    const jobs = await startJobs(server.context);
-    onTestFinished(jobs.stop);
-  }
+  beforeEach(() => {
+    const jobs = startJobs(server.context);
+    return jobs.stop;
+  });
 
   it('keeps dispatching offers', async () => {
-    await startJobsForTest();
     const courier = await createScheduledCourier();
     const order = await createOrder(courier.zoneId);
 
@@ -58,8 +58,25 @@ describe('startJobs', () => {
     await expect.poll(() => listOffers(courier)).toMatchObject([{orderId: order.id}]);
   });
 
+  it('keeps sending messages after PostgreSQL went down in the middle of a job', async () => {
+    const courier = await createCourierOnShift();
+    let finishJob;
+    vi.spyOn(server.context.push, 'sendToManagement').mockImplementationOnce(
+      () => new Promise(resolve => (finishJob = resolve)),
+    );
+    await createAlert(courier);
+    await expect.poll(() => finishJob).toBeDefined();
+    const outage = await startDatabaseOutage();
+    finishJob();
+    await expect.poll(() => server.logLines.join('')).toContain('Runner stopping');
+    await outage.end();
+
+    const alert = await createAlert(courier);
+
+    await expect.poll(() => JSON.stringify(server.management.messages)).toContain(alert.id);
+  });
+
   it('keeps escalating alerts', async () => {
-    await startJobsForTest();
     const courier = await createCourierOnShift();
     await createAlert(courier);
 

@@ -1,17 +1,43 @@
-import {Logger as WorkerLogger, type RunnerOptions, type TaskList} from 'graphile-worker';
+import {Logger as WorkerLogger, run, type Runner, type RunnerOptions, type TaskList} from 'graphile-worker';
 import type {Logger} from 'pino';
 import type {Context} from '../context.js';
 import {deleteExpiredCodes} from '../features/auth/codes.js';
 import {sendEscalationSms} from '../features/emergencies/escalation.js';
 import {deleteExpiredPings} from '../features/locations/service.js';
 import {applyAllShiftDeadlines} from '../features/shifts/deadlines.js';
+import {startInterval, type Stoppable} from '../lib/interval.js';
 
 const JOB_CONCURRENCY = 5;
+const RESTART_INTERVAL_MS = 1_000;
 
 const CRONTAB = `
 * * * * * apply_shift_deadlines ?max=1
 0 * * * * delete_expired_data ?max=1
 `;
+
+/** graphile-worker stops when it cannot store a job's result, as during a PostgreSQL restart, so this restarts it. */
+export function startWorker(context: Context): Stoppable {
+  let runner: Runner | undefined;
+
+  async function ensureRunner(): Promise<void> {
+    if (!runner) {
+      runner = await run(createWorkerOptions(context));
+      runner.events.once('stop', () => {
+        runner = undefined;
+      });
+    }
+  }
+  const supervisor = startInterval(RESTART_INTERVAL_MS, ensureRunner, error =>
+    context.logger.error({error}, 'Job worker failed to start'),
+  );
+
+  return {
+    async stop() {
+      await supervisor.stop();
+      await runner?.stop();
+    },
+  };
+}
 
 export function createWorkerOptions(context: Context): RunnerOptions {
   return {
@@ -23,7 +49,7 @@ export function createWorkerOptions(context: Context): RunnerOptions {
     logger: createWorkerLogger(context.logger),
     taskList: createTaskList(context),
     crontab: CRONTAB,
-    // Only batched results are retried after a lost connection. An unbatched one would end the process.
+    // Without batching, a failure to store a job's result is an unhandled rejection, which ends the process.
     preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   };
 }

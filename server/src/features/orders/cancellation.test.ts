@@ -1,7 +1,7 @@
 import {describe, expect, it} from 'vitest';
 import {STORE_POSITION} from '../../../test/bodies.js';
 import {admin, expectError, repeatConcurrently} from '../../../test/client.js';
-import {clock, getTimestamp} from '../../../test/clock.js';
+import {getTimestamp} from '../../../test/clock.js';
 import {
   createCourierWithCancelledOrder,
   createCourierWithOffer,
