@@ -30,9 +30,10 @@ export async function loadCourierRuntime(appRuntime: AppRuntime, session: Courie
 
 /** Stores do not know each other; this is where a change in one outdates another. */
 function invalidateDependentData(stores: CourierStores): Unsubscribe {
-  const {orderStore, shiftStore, offerStore, emergencyStore, connectionStore, queryClient} = stores;
+  const {clock, orderStore, shiftStore, offerStore, emergencyStore, connectionStore, queryClient} = stores;
 
   return combineSubscriptions(
+    clock.subscribe(offerStore.removeExpiredOffers),
     orderStore.subscribe(({serverOrder}, previous) => {
       if (serverOrder) {
         offerStore.clearOffers();

@@ -14,7 +14,7 @@ export type CourierStores = Awaited<ReturnType<typeof loadCourierStores>>;
 
 /** Adds the stores of one session to the app's own. It reads the phone's storage and sends no request. */
 export async function loadCourierStores(appRuntime: AppRuntime, session: CourierSession) {
-  const {services, clock, persistence} = appRuntime;
+  const {services, clock, persistence, sessionStore} = appRuntime;
   const courierId = session.profile.courier.id;
   const dependencies = {api: session.api, clock, courierId, persistence, photoFiles: services.photoFiles};
   const [shiftStore, orderStore, emergencyStore, pingBuffer] = await Promise.all([
@@ -27,6 +27,8 @@ export async function loadCourierStores(appRuntime: AppRuntime, session: Courier
   return {
     ...appRuntime,
     session,
+    /** Unlike `session.profile`, it includes later refreshes. */
+    getProfile: () => (sessionStore.getState().session ?? session).profile,
     shiftStore,
     orderStore,
     emergencyStore,

@@ -17,11 +17,11 @@ interface NotificationText {
 }
 
 /** Keeps one notification for each open offer and each cancellation that the courier has not dismissed. */
-export function startNotifications({services, session, i18n, offerStore, orderStore}: CourierStores): Unsubscribe {
+export function startNotifications({services, i18n, offerStore, orderStore, getProfile}: CourierStores): Unsubscribe {
   const {notifications} = services;
-  const {formatWithCurrency} = createMoneyFormatter(i18n.t, session.profile.currencyFractionDigits);
 
   function describeOffer(offer: Offer): NotificationText {
+    const {formatWithCurrency} = createMoneyFormatter(i18n.t, getProfile().currencyFractionDigits);
     return {
       title: i18n.t('notifications.offerTitle', {fee: formatWithCurrency(offer.fee, offer.currency)}),
       body: joinDetails([offer.storeName, offer.zoneName]),

@@ -51,19 +51,18 @@ export function startScheduler(stores: CourierStores): Unsubscribe {
   );
 }
 
-function createPollTask({
-  session,
-  clock,
-  shiftStore,
-  orderStore,
-  offerStore,
-  emergencyStore,
-}: CourierStores): PeriodicTask {
+function createPollTask(stores: CourierStores): PeriodicTask {
+  const {session, clock, sessionStore, shiftStore, orderStore, offerStore, emergencyStore, getProfile} = stores;
+
   return createPeriodicTask({
     isEnabled: () => selectRunningShift(shiftStore.getState()) !== null,
     getIntervalMs: () => OFFER_POLL_INTERVAL_MS,
     async runTask() {
       const poll = await clock.syncWithResponse(session.api.pollOffers);
+      // Without the fraction digits of a newly added currency, its amounts would be shown in minor units.
+      if (poll.offers.some(offer => !(offer.currency in getProfile().currencyFractionDigits))) {
+        await sessionStore.refreshProfile();
+      }
       offerStore.reconcileOffers(poll.offers);
       emergencyStore.reconcileAlert(poll.latestEmergencyAlert);
       // The order comes first: polling stops once the shift is known to have ended.

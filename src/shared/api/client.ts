@@ -1,4 +1,4 @@
-import axios, {type AxiosAdapter} from 'axios';
+import axios, {AxiosError, type AxiosAdapter, type AxiosResponse} from 'axios';
 
 import type {Services} from '@/shared/services/services';
 
@@ -7,6 +7,7 @@ import {getErrorCode, isTransportError} from './errors';
 import {getCourierApi} from './generated';
 
 const JSON_TIMEOUT_MS = 10_000;
+const NO_CONTENT_STATUS = 204;
 
 export type CourierApi = ReturnType<typeof getCourierApi>;
 
@@ -32,6 +33,7 @@ export function createCourierApi(
     signal: credentials?.signal,
   });
 
+  instance.interceptors.response.use(requireJsonBody);
   instance.interceptors.response.use(
     response => {
       connectionStore.setState({isOffline: false});
@@ -48,6 +50,15 @@ export function createCourierApi(
   );
 
   return getCourierApi(instance);
+}
+
+/** A proxy's own page with status 200 must not confirm a step, a photo or an alert. It counts as a transport error. */
+function requireJsonBody(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  const {status, data, config} = response;
+  if (status !== NO_CONTENT_STATUS && typeof data !== 'object') {
+    throw new AxiosError(`The ${status} response to ${config.url} is not JSON`, AxiosError.ERR_BAD_RESPONSE, config);
+  }
+  return response;
 }
 
 /** A read that was in flight when a mutation completed may describe the earlier state, so it is sent again. */

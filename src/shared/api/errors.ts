@@ -29,6 +29,18 @@ export function isTransportError(error: unknown): boolean {
   return isAxiosError(error) && !error.response && !isCancel(error);
 }
 
+/** Returns the response body, or null if the API does not have the resource. */
+export async function findResource<Resource>(response: Promise<{data: Resource}>): Promise<Resource | null> {
+  try {
+    return (await response).data;
+  } catch (error) {
+    if (getErrorCode(error) === 'not_found') {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** Returns true when the API itself has refused a request and would refuse a repeat as well. */
 export function isPermanentRejection(error: unknown): boolean {
   const status = getErrorResponse(error)?.status ?? 0;

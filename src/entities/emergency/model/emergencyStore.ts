@@ -18,7 +18,7 @@ interface EmergencyState {
 }
 
 export interface EmergencyStore extends ReadableStore<EmergencyState> {
-  /** Saves the alert and sends it. While an earlier alert is unsent, it sends that one instead. */
+  /** Saves the alert and sends it. It replaces an unsent alert under the same ID, so that management gets one. */
   raiseAlert: (request: EmergencyRequest) => Promise<void>;
   sendUnsentAlert: () => Promise<void>;
   reconcileAlert: (polledAlert: PolledEmergencyAlert | null) => void;
@@ -64,11 +64,13 @@ export async function loadEmergencyStore({api, clock, courierId, persistence}: D
   return {
     ...store,
     sendUnsentAlert,
-    async raiseAlert(request) {
+    async raiseAlert(newRequest) {
+      const unsentRequest = selectUnsentAlert(store.getState())?.request;
+      const request = unsentRequest
+        ? {...newRequest, id: unsentRequest.id, position: newRequest.position ?? unsentRequest.position}
+        : newRequest;
       // updateState, not commitState: a full disk must not hold an alert back.
-      await store.updateState(state => ({
-        alert: selectUnsentAlert(state) ?? {request, status: 'sending', lastAttemptAt: clock.getNow()},
-      }));
+      await store.updateState(() => ({alert: {request, status: 'sending', lastAttemptAt: clock.getNow()}}));
       await sendUnsentAlert();
     },
     reconcileAlert(polledAlert) {

@@ -38,6 +38,15 @@ export function hasPickupEvent(order: Order): boolean {
   return order.events.some(event => event.toState === 'picked_up');
 }
 
+export function redactCustomer(order: CurrentOrder): CurrentOrder {
+  return {...order, customerName: '', customerPhone: null, customerAddress: null, customerLat: null, customerLng: null};
+}
+
+/** The server always sends the customer's phone with an order in progress. */
+export function isRedacted(order: CurrentOrder): boolean {
+  return order.customerPhone === null;
+}
+
 export function getStorePosition({storeLat, storeLng}: Pick<Order, 'storeLat' | 'storeLng'>): Position {
   return {lat: storeLat, lng: storeLng};
 }

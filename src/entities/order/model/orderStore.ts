@@ -2,6 +2,7 @@ import {useStore} from 'zustand';
 import {useShallow} from 'zustand/shallow';
 
 import type {CourierApi} from '@/shared/api/client';
+import {findResource} from '@/shared/api/errors';
 import type {PolledOrder, Position} from '@/shared/api/generated';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {ReadableStore} from '@/shared/lib/readableStore';
@@ -9,10 +10,12 @@ import type {PhotoFiles} from '@/shared/services/photos';
 import {StorageWriteError} from '@/shared/storage/documents';
 import {loadPersistedStore, type Persistence} from '@/shared/storage/persistedStore';
 
-import type {CurrentOrder} from './orderRules';
+import {isRedacted, redactCustomer, type CurrentOrder} from './orderRules';
 import {
   appendEntry,
   applyServerOrder,
+  closeMissingOrder,
+  findCancellation,
   removeCancellation,
   selectCurrentOrder,
   type OrderStoreState,
@@ -31,7 +34,7 @@ export interface OrderStore extends ReadableStore<OrderStoreState> {
   /** Fetches each order on which the poll and this phone disagree. */
   reconcileOrder: (polledOrder: PolledOrder | null) => Promise<void>;
   dismissCancellation: (orderId: string) => void;
-  /** Removes the customer's data at sign-out. The outbox stays for the same courier's next session. */
+  /** Removes the customer's data at sign-out. The outbox and the redacted order await the same courier. */
   clearServerData: () => void;
 }
 
@@ -48,8 +51,8 @@ export async function loadOrderStore({api, courierId, persistence, photoFiles}: 
   const store = await loadPersistedStore(persistence, `${courierId}/order`, DEFAULT_STATE);
 
   async function refreshOrder(orderId: string): Promise<void> {
-    const {data: order} = await api.getOrder(orderId);
-    await store.updateState(state => applyServerOrder(state, order));
+    const order = await findResource(api.getOrder(orderId));
+    await store.updateState(state => (order ? applyServerOrder(state, order) : closeMissingOrder(state, orderId)));
   }
 
   async function savePhoto(cameraUri: string, fileName: string): Promise<void> {
@@ -70,7 +73,11 @@ export async function loadOrderStore({api, courierId, persistence, photoFiles}: 
     async acceptOffer(offerId, position) {
       const {data: order} = await api.acceptOffer(offerId, {position});
       // A poll can report the order before this response arrives, and its state is then the newer one.
-      await store.updateState(state => (order.id === state.serverOrder?.id ? state : applyServerOrder(state, order)));
+      await store.updateState(state =>
+        order.id === state.serverOrder?.id || findCancellation(state, order.id)
+          ? state
+          : applyServerOrder(state, order),
+      );
     },
     enqueueStep: entry => store.commitState(state => appendEntry(state, entry)),
     async enqueueProof(entry, cameraUri) {
@@ -79,7 +86,8 @@ export async function loadOrderStore({api, courierId, persistence, photoFiles}: 
     },
     async reconcileOrder(polledOrder) {
       const {serverOrder} = store.getState();
-      if (serverOrder && (serverOrder.id !== polledOrder?.id || serverOrder.state !== polledOrder.state)) {
+      const matchesPoll = serverOrder?.id === polledOrder?.id && serverOrder?.state === polledOrder?.state;
+      if (serverOrder && (!matchesPoll || isRedacted(serverOrder))) {
         await refreshOrder(serverOrder.id);
       }
       if (polledOrder && polledOrder.id !== serverOrder?.id) {
@@ -87,7 +95,12 @@ export async function loadOrderStore({api, courierId, persistence, photoFiles}: 
       }
     },
     dismissCancellation: orderId => void store.updateState(state => removeCancellation(state, orderId)),
-    clearServerData: () => void store.updateState(({outbox}) => ({...DEFAULT_STATE, outbox})),
+    clearServerData: () =>
+      void store.updateState(({serverOrder, outbox}) => ({
+        ...DEFAULT_STATE,
+        serverOrder: serverOrder && redactCustomer(serverOrder),
+        outbox,
+      })),
   };
 }
 

@@ -84,6 +84,14 @@ export function applyServerOrder(state: OrderStoreState, order: Order): OrderSto
   return order.state === 'cancelled' ? addCancellation(closedState, {order, hasLateSubmission: false}) : closedState;
 }
 
+/** Closes an order that the server does not have. It has no recorded events, so no credit is promised. */
+export function closeMissingOrder(state: OrderStoreState, orderId: string): OrderStoreState {
+  const {serverOrder} = state;
+  return serverOrder?.id === orderId
+    ? applyServerOrder(state, {...serverOrder, state: 'cancelled', events: []})
+    : state;
+}
+
 /** Removes a refused entry and records what the courier must be told. `order` was fetched after the refusal. */
 export function applyRejection(
   state: OrderStoreState,

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand';
 
 import type {CourierApi} from '@/shared/api/client';
-import {getErrorCode, isPermanentRejection} from '@/shared/api/errors';
+import {findResource, getErrorCode, isPermanentRejection} from '@/shared/api/errors';
 import type {ErrorCode, Order} from '@/shared/api/generated';
 import type {ReadableStore} from '@/shared/lib/readableStore';
 import type {PhotoFiles} from '@/shared/services/photos';
@@ -10,6 +10,7 @@ import type {PersistedStore} from '@/shared/storage/persistedStore';
 import {
   applyRejection,
   applyServerOrder,
+  closeMissingOrder,
   removeEntry,
   type OrderStoreState,
   type OutboxEntry,
@@ -101,11 +102,11 @@ export function createOutboxSender(
   }
 
   async function recordRejection(entry: OutboxEntry, code: ErrorCode | undefined): Promise<void> {
-    if (code === 'not_found') {
-      return orderStore.updateState(state => removeEntry(state, entry));
+    const order = await findResource(api.getOrder(entry.orderId));
+    if (!order) {
+      return orderStore.updateState(state => closeMissingOrder(removeEntry(state, entry), entry.orderId));
     }
     const reason = (code && REJECTION_REASONS[code]) ?? 'step';
-    const {data: order} = await api.getOrder(entry.orderId);
     await orderStore.updateState(state => applyRejection(state, {entry, order, reason}));
     // The server keeps the photo of a cancelled order for review. After any other refusal, this is the only copy.
     if (reason === 'photo' || code === 'order_cancelled') {

@@ -91,6 +91,8 @@ export async function loadSessionStore({services, persistence, createApi}: Depen
     },
     async startSession(token) {
       const {data: profile} = await createApi({token}).getProfile();
+      // An interrupted sign-out can leave a profile behind, and this token must never be stored beside it.
+      await removeCachedDocuments(storage);
       await tokenStorage.writeToken(token);
       await writeDocument(storage, PROFILE_KEY, profile);
       publishSession(token, profile);

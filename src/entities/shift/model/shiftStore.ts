@@ -1,4 +1,5 @@
 import type {CourierApi} from '@/shared/api/client';
+import {findResource} from '@/shared/api/errors';
 import type {PolledShift, Shift} from '@/shared/api/generated';
 import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {ReadableStore} from '@/shared/lib/readableStore';
@@ -44,12 +45,15 @@ export async function loadShiftStore({api, clock, courierId, persistence}: Depen
   const store = await loadPersistedStore(persistence, `${CACHE_KEY_PREFIX}${courierId}/shift`, DEFAULT_STATE);
   let isInvalidated = true;
 
-  async function applyResponse(response: Promise<{data: Shift}>): Promise<void> {
-    const {data: shift} = await response;
+  function applyShift(shift: Shift | null): Promise<void> {
     isInvalidated = false;
-    await store.updateState(state =>
-      isShiftRunning(state.shift) && shift.state === 'ended' ? {shift, completedShift: shift} : {shift},
+    return store.updateState(state =>
+      isShiftRunning(state.shift) && shift?.state === 'ended' ? {shift, completedShift: shift} : {shift},
     );
+  }
+
+  async function applyResponse(response: Promise<{data: Shift}>): Promise<void> {
+    await applyShift((await response).data);
   }
 
   return {
@@ -64,7 +68,7 @@ export async function loadShiftStore({api, clock, courierId, persistence}: Depen
     async reconcileShift(polledShift) {
       const shift = selectRunningShift(store.getState());
       if (shift && (isInvalidated || shift.id !== polledShift?.id || shift.state !== polledShift.state)) {
-        await applyResponse(api.getShift(shift.id));
+        await applyShift(await findResource(api.getShift(shift.id)));
       }
     },
     invalidateShift() {
