@@ -28,7 +28,7 @@ test(
     await app.pressButton('tabs.statement');
 
     const thumbnail = app.getStatementRow('Dijla Grill').locator('img');
-  await expect.poll(() => thumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
+    await expect.poll(() => thumbnail.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
     const {state, ledgerEntries} = await backOffice.getOrder(orderId);
     expect(state).toBe('delivered');
     expect(ledgerEntries).toHaveLength(3);
