@@ -4,7 +4,6 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   'standard-navigation',
-  '@gorhom',
   '@shopify/flash-list',
   'expo/virtual',
   'fast-check',
@@ -21,8 +20,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    // Metro uses the same source files; the package's CommonJS build has no worklet transform.
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    // As on the phone, this build uses the global WebSocket instead of Node's ws package.
+    '^socket.io-client$': 'socket.io-client/dist/socket.io.js',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
