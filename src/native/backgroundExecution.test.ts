@@ -68,6 +68,13 @@ it('resolves a task that Android starts after the service was stopped', async ()
   expect(await getPromiseState(runServiceTask())).toBe('resolved');
 });
 
+it('stops the service only after it has started', async () => {
+  await Promise.all([backgroundExecution.startService(CONTENT), backgroundExecution.stopService()]);
+
+  const [startIndex] = notifee.displayNotification.mock.invocationCallOrder;
+  expect(notifee.stopForegroundService.mock.invocationCallOrder[0]).toBeGreaterThan(startIndex);
+});
+
 it('does not stop a service that was never started', async () => {
   await backgroundExecution.stopService();
 

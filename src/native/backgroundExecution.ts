@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import notifee, {AndroidForegroundServiceType, AndroidImportance} from 'react-native-notify-kit';
 
+import {createSerialQueue} from '@/shared/lib/serialQueue';
 import type {BackgroundExecution, NotificationContent} from '@/shared/services/background';
 
 import {ANDROID_NOTIFICATION_ICON, formatNotificationText} from './notificationFormat';
@@ -22,23 +23,30 @@ export function createBackgroundExecution(): BackgroundExecution {
     }
   });
 
+  async function startService(notification: NotificationContent): Promise<void> {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    isStarted = true;
+    await showServiceNotification(notification);
+  }
+
+  async function stopService(): Promise<void> {
+    // To stop a service that is not running, notify-kit first starts it, which can crash in the background.
+    if (!isStarted) {
+      return;
+    }
+    isStarted = false;
+    resolveTask?.();
+    await notifee.stopForegroundService();
+  }
+
+  // Starting takes several native calls, and a stop that overtook them would leave the service running.
+  const enqueueChange = createSerialQueue();
+
   return {
-    async startService(notification) {
-      if (Platform.OS !== 'android') {
-        return;
-      }
-      isStarted = true;
-      await showServiceNotification(notification);
-    },
-    async stopService() {
-      // To stop a service that is not running, notify-kit first starts it, which can crash in the background.
-      if (!isStarted) {
-        return;
-      }
-      isStarted = false;
-      resolveTask?.();
-      await notifee.stopForegroundService();
-    },
+    startService: notification => enqueueChange(() => startService(notification)),
+    stopService: () => enqueueChange(stopService),
     isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
     openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
   };

@@ -69,3 +69,12 @@ it('removes a notification by the ID that it was shown with', async () => {
 
   expect(notifee.cancelNotification).toHaveBeenCalledWith(notifee.displayNotification.mock.lastCall[0].id);
 });
+
+it('removes a notification only after it has been displayed', async () => {
+  const service = createService();
+
+  await Promise.all([service.showNotification('offer-1', CONTENT), service.removeNotification('offer-1')]);
+
+  const [displayIndex] = notifee.displayNotification.mock.invocationCallOrder;
+  expect(notifee.cancelNotification.mock.invocationCallOrder[0]).toBeGreaterThan(displayIndex);
+});

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 
 import type {ReadableStore} from '@/shared/lib/readableStore';
+import {createSerialQueue} from '@/shared/lib/serialQueue';
 import type {KeyValueStorage} from '@/shared/services/storage';
 
 import {readDocument, writeDocument} from './documents';
@@ -27,12 +28,7 @@ export async function loadPersistedStore<State extends object>(
 ): Promise<PersistedStore<State>> {
   const storedState = await readDocument<State>(storage, key);
   const store = createStore<State>(() => storedState ?? defaultState);
-  let previousWrite = Promise.resolve();
-
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    previousWrite = previousWrite.then(write, write);
-    return previousWrite;
-  }
+  const enqueueWrite = createSerialQueue();
 
   function commitState(change: StateChange<State>): Promise<void> {
     return enqueueWrite(async () => {
