@@ -22,7 +22,7 @@ export function createFakeCamera(createPhotoUri = createTemporaryUri): FakeCamer
   let launchCount = 0;
 
   return {
-    async takePhoto() {
+    async capturePhoto() {
       launchCount += 1;
       return status === 'captured' ? {status, uri: createPhotoUri(launchCount)} : {status};
     },

@@ -6,13 +6,15 @@ type HostElement = typeof screen.container;
 export type Name = string | RegExp;
 
 const BIDI_ISOLATES = /[\u2066-\u2069]/g;
+const NO_BREAK_SPACE = '\u00a0';
 
-export function stripBidiIsolates(text: string): string {
-  return text.replace(BIDI_ISOLATES, '');
+/** Removes the characters that only affect layout. */
+export function normalizeText(text: string): string {
+  return text.replace(BIDI_ISOLATES, '').replaceAll(NO_BREAK_SPACE, ' ');
 }
 
 export function getTextContent(node: HostElement | string): string {
-  return typeof node === 'string' ? stripBidiIsolates(node) : node.children.map(getTextContent).join('');
+  return typeof node === 'string' ? normalizeText(node) : node.children.map(getTextContent).join('');
 }
 
 /** Returns each text of the focused screen, in reading order. */
@@ -31,7 +33,7 @@ export function getValueAfter(label: string): string | undefined {
 
 export function listAnnouncements(): string[] {
   const {calls} = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
-  return calls.map(([message]) => stripBidiIsolates(message));
+  return calls.map(([message]) => normalizeText(message));
 }
 
 /** An open sheet covers the screen, so only its controls can be reached. */

@@ -72,12 +72,12 @@ test('proof failures', async ({app, page, context, courier, captureState}) => {
   await app.pressButton('common.retry');
   await page.route('**/proof', route => route.fulfill({status: 422, json: {code: 'invalid_photo'}}), {times: 1});
   await app.pressButton('proof.confirm');
-  await captureState('proof-retake-required', app.getButton('proof.takePhoto'));
+  await captureState('proof-retake-required', app.getButton('proof.capturePhoto'));
 
   const devTools = await context.newCDPSession(page);
   await devTools.send('Network.enable');
   await devTools.send('Network.emulateNetworkConditions', SLOW_UPLOAD);
-  await app.pressButton('proof.takePhoto');
+  await app.pressButton('proof.capturePhoto');
   await app.pressButton('proof.confirm');
   await captureState('proof-uploading', app.getText('proof.uploadingTitle'));
 });

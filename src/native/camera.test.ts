@@ -11,11 +11,11 @@ beforeEach(() => {
 });
 
 it('returns the URI of the captured photo', async () => {
-  expect(await createCamera().takePhoto()).toEqual({status: 'captured', uri: PHOTO_URI});
+  expect(await createCamera().capturePhoto()).toEqual({status: 'captured', uri: PHOTO_URI});
 });
 
 it('limits the photo to 1280 px at quality 0.7', async () => {
-  await createCamera().takePhoto();
+  await createCamera().capturePhoto();
 
   expect(launchCamera.mock.lastCall[0]).toMatchObject({maxWidth: 1280, maxHeight: 1280, quality: 0.7});
 });
@@ -29,13 +29,13 @@ it.each([
 ])('reports the response %j as %s', async (response, status) => {
   launchCamera.mockResolvedValue(response);
 
-  expect(await createCamera().takePhoto()).toEqual({status});
+  expect(await createCamera().capturePhoto()).toEqual({status});
 });
 
 it('opens one camera for two concurrent calls', async () => {
   const camera = createCamera();
 
-  await Promise.all([camera.takePhoto(), camera.takePhoto()]);
+  await Promise.all([camera.capturePhoto(), camera.capturePhoto()]);
 
   expect(launchCamera).toHaveBeenCalledTimes(1);
 });
@@ -43,8 +43,8 @@ it('opens one camera for two concurrent calls', async () => {
 it('opens the camera again for a retake', async () => {
   const camera = createCamera();
 
-  await camera.takePhoto();
-  await camera.takePhoto();
+  await camera.capturePhoto();
+  await camera.capturePhoto();
 
   expect(launchCamera).toHaveBeenCalledTimes(2);
 });

@@ -17,8 +17,8 @@ export function createCamera(): Camera {
   let pendingResult: Promise<CameraResult> | null = null;
 
   return {
-    takePhoto() {
-      pendingResult ??= capturePhoto().finally(() => {
+    capturePhoto() {
+      pendingResult ??= requestCameraResult().finally(() => {
         pendingResult = null;
       });
       return pendingResult;
@@ -26,7 +26,7 @@ export function createCamera(): Camera {
   };
 }
 
-async function capturePhoto(): Promise<CameraResult> {
+async function requestCameraResult(): Promise<CameraResult> {
   // A failure resolves the promise, with an errorCode and no asset.
   const {didCancel, assets} = await launchCamera(CAMERA_OPTIONS);
   if (didCancel) {

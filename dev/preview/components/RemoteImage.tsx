@@ -12,10 +12,10 @@ export function RemoteImage(props: RemoteImageProps) {
 
 function AuthenticatedImage({url, sessionToken, contentFit, accessibilityLabel, style, onError}: RemoteImageProps) {
   const [objectUrl, setObjectUrl] = useState<string>();
-  const reportError = useEffectEvent(onError);
+  const handleLoadError = useEffectEvent(onError);
 
   useEffect(() => {
-    loadImage(url, sessionToken).then(setObjectUrl, () => reportError());
+    loadImage(url, sessionToken).then(setObjectUrl, () => handleLoadError());
   }, [url, sessionToken]);
 
   return <Image source={{uri: objectUrl}} resizeMode={contentFit} aria-label={accessibilityLabel} style={style} />;

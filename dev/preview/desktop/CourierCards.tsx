@@ -3,7 +3,7 @@ import type {Position} from '@/shared/api/generated';
 import {INITIAL_POSITION} from '../../fakes/location';
 import {fetchDestinations, runBackOfficeAction, type BackOfficeAction, type Destination} from '../devApi';
 import type {SimulatedDevice} from '../device/types';
-import {ButtonGroup, Card} from './controls';
+import {Card, ControlFieldset} from './controls';
 import {useCourierRequest} from './useCourierRequest';
 
 export function BackOfficeCard({courierPhone}: {courierPhone: string | null}) {
@@ -16,12 +16,12 @@ export function BackOfficeCard({courierPhone}: {courierPhone: string | null}) {
 
   return (
     <Card title="Back office" caption={caption} errorMessage={errorMessage}>
-      <ButtonGroup disabled={!courierPhone}>
+      <ControlFieldset disabled={!courierPhone}>
         <button onClick={() => runAction('create-order')}>Create order</button>
         <button onClick={() => runAction('cancel-order')}>Cancel order</button>
         <button onClick={() => runAction('schedule-shift')}>Schedule shift</button>
         <button onClick={() => runAction('acknowledge-alert')}>Acknowledge alert</button>
-      </ButtonGroup>
+      </ControlFieldset>
     </Card>
   );
 }
@@ -50,7 +50,7 @@ export function PositionCard({courierPhone, position, onChange}: PositionCardPro
 
   return (
     <Card title="Position" caption={caption} errorMessage={errorMessage}>
-      <ButtonGroup>
+      <ControlFieldset>
         <button disabled={!courierPhone} onClick={() => moveToDestination('store')}>
           Move to store
         </button>
@@ -59,7 +59,7 @@ export function PositionCard({courierPhone, position, onChange}: PositionCardPro
         </button>
         <button onClick={() => setPosition(INITIAL_POSITION)}>Move to start</button>
         <button onClick={() => setPosition(null)}>Lose GPS signal</button>
-      </ButtonGroup>
+      </ControlFieldset>
     </Card>
   );
 }

@@ -20,7 +20,7 @@ export function Card({title, caption, errorMessage, children}: CardProps) {
   );
 }
 
-export function ButtonGroup(props: ComponentProps<'fieldset'>) {
+export function ControlFieldset(props: ComponentProps<'fieldset'>) {
   return <fieldset className={styles.buttonGroup} {...props} />;
 }
 

@@ -3,8 +3,8 @@ import {
   launchOnOrder,
   launchOnShift,
   launchWithOffer,
+  normalizeText,
   pressAfterLock,
-  stripBidiIsolates,
   waitForPoll,
 } from '../../../dev/testing';
 
@@ -17,7 +17,7 @@ it('rings once for an offer that arrives behind another app', async () => {
 
   const history = services.notifications.getNotificationHistory();
   expect(history).toMatchObject([{title: 'New offer: 3,000 IQD'}]);
-  expect(stripBidiIsolates(history[0].body)).toBe('Dijla Grill · Karrada');
+  expect(normalizeText(history[0].body)).toBe('Dijla Grill · Karrada');
 });
 
 it.each([

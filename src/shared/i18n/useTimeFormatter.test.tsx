@@ -14,8 +14,8 @@ async function renderFormatter(language) {
 it.each([
   ['2027-01-12T14:00', 'longDate', 'الثلاثاء، 12 كانون الثاني'],
   ['2027-11-01T14:00', 'monthAndYear', 'تشرين الثاني 2027'],
-  ['2027-01-12T00:30', 'time', '12:30 ص'],
-  ['2027-01-12T12:30', 'time', '12:30 م'],
+  ['2027-01-12T00:30', 'time', '12:30\u00a0ص'],
+  ['2027-01-12T12:30', 'time', '12:30\u00a0م'],
 ])('formats %s as an Arabic %s', async (localTime, pattern, expectedText) => {
   const {formatInstant} = await renderFormatter('ar');
 

@@ -2,7 +2,7 @@ export type CameraResult = {status: 'captured'; uri: string} | {status: 'cancell
 
 export interface Camera {
   /** Opens the camera full screen. The caller holds the camera permission. `uri` is a temporary JPEG. */
-  takePhoto(): Promise<CameraResult>;
+  capturePhoto(): Promise<CameraResult>;
 }
 
 /** Durable storage for proof photos that await upload, addressed by file name. */

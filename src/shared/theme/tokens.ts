@@ -5,7 +5,7 @@ export type SpacingName = keyof typeof spacing;
 export const radius = {thumbnail: 12, button: 16, card: 24, sheet: 28, full: 999};
 
 export const TOUCH_TARGET_SIZE = 48;
-export const BUTTON_HEIGHT = 56;
+export const CONTROL_HEIGHT = 56;
 export const MOTION_DURATION_MS = 200;
 
 // One family per weight: with fontWeight, Android can fall back to the system font.

@@ -15,7 +15,7 @@ import {Text} from '@/shared/ui/Text';
 import {useToastStore} from './toastStore';
 
 const TOAST_DURATION_MS = 5_000;
-const FOOTER_CLEARANCE = 124;
+const FOOTER_CLEARANCE = 92;
 
 export function ToastHost() {
   const styles = useStyles();

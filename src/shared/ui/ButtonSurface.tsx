@@ -4,7 +4,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {tones, type Tone} from '@/shared/theme/colors';
 import {useColors} from '@/shared/theme/theme';
-import {BUTTON_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
+import {CONTROL_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
 
 import {Icon} from './Icon';
 import {Row} from './Row';
@@ -56,7 +56,7 @@ export function ButtonSurface({
 const styles = StyleSheet.create({
   surface: {
     flexGrow: 1,
-    minHeight: BUTTON_HEIGHT,
+    minHeight: CONTROL_HEIGHT,
     justifyContent: 'center',
     borderRadius: radius.button,
     overflow: 'hidden',

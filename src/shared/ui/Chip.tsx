@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {tones, type Tone} from '@/shared/theme/colors';
 import {useColors} from '@/shared/theme/theme';
-import {radius, spacing} from '@/shared/theme/tokens';
+import {radius} from '@/shared/theme/tokens';
 
 import {Icon} from './Icon';
 import {Row} from './Row';
@@ -30,5 +30,5 @@ export function Chip({label, icon, tone = 'neutral'}: ChipProps) {
 }
 
 const styles = StyleSheet.create({
-  chip: {maxWidth: '100%', minHeight: 30, paddingHorizontal: spacing.md, borderRadius: radius.button},
+  chip: {maxWidth: '100%', minHeight: 30, paddingHorizontal: 10, borderRadius: radius.button},
 });

@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {View} from 'react-native';
 
 import {createThemedStyles} from '@/shared/theme/theme';
-import {BUTTON_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
+import {CONTROL_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
 
 import {Column} from './Column';
 import {Icon} from './Icon';
@@ -43,7 +43,7 @@ export function RadioRow({label, detail, icon, isSelected, isOutlined, onSelect}
 const useStyles = createThemedStyles(colors => ({
   row: {minHeight: 50, paddingVertical: spacing.sm},
   outlined: {
-    minHeight: BUTTON_HEIGHT,
+    minHeight: CONTROL_HEIGHT,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.button,
     borderWidth: 2,

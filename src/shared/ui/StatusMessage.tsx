@@ -18,26 +18,16 @@ interface StatusMessageProps {
   title: ReactNode;
   body?: string;
   isPulsing?: boolean;
+  /** Leaves the icon out where other content takes most of the screen. */
+  isTextOnly?: boolean;
   children?: ReactNode;
 }
 
 /** Fills the free space of a screen that is waiting, empty or failed. */
-export function StatusMessage({icon, tone, title, body, isPulsing = false, children}: StatusMessageProps) {
-  const {background, foreground} = tones[tone];
-  const pulseStyle = usePulseStyle(isPulsing);
-
+export function StatusMessage({icon, tone, title, body, isPulsing = false, isTextOnly, children}: StatusMessageProps) {
   return (
     <Column gap="lg" isCentered style={styles.message}>
-      <Column isCentered>
-        <Animated.View style={pulseStyle}>
-          <Circle size={168} color={background} style={styles.outerRing} />
-        </Animated.View>
-        <Circle size={120} color={background} style={styles.innerRing}>
-          <Circle size={76} color="card">
-            <Icon icon={icon} size={36} color={foreground} />
-          </Circle>
-        </Circle>
-      </Column>
+      {!isTextOnly && <RingedIcon icon={icon} tone={tone} isPulsing={isPulsing} />}
       <Column gap="sm" style={styles.text}>
         <Text variant="title" align="center">
           {title}
@@ -49,6 +39,24 @@ export function StatusMessage({icon, tone, title, body, isPulsing = false, child
         )}
       </Column>
       {children}
+    </Column>
+  );
+}
+
+function RingedIcon({icon, tone, isPulsing}: {icon: LucideIcon; tone: Tone; isPulsing: boolean}) {
+  const {background, foreground} = tones[tone];
+  const pulseStyle = usePulseStyle(isPulsing);
+
+  return (
+    <Column isCentered>
+      <Animated.View style={pulseStyle}>
+        <Circle size={168} color={background} style={styles.outerRing} />
+      </Animated.View>
+      <Circle size={120} color={background} style={styles.innerRing}>
+        <Circle size={76} color="card">
+          <Icon icon={icon} size={36} color={foreground} />
+        </Circle>
+      </Circle>
     </Column>
   );
 }

@@ -4,8 +4,8 @@ import {useState} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
 import {useLayoutDirection} from '@/shared/i18n/i18n';
-import {createThemedStyles} from '@/shared/theme/theme';
-import {BUTTON_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
+import {createThemedStyles, useColors} from '@/shared/theme/theme';
+import {CONTROL_HEIGHT, radius, spacing} from '@/shared/theme/tokens';
 import {useFont} from '@/shared/theme/useFont';
 
 import {Column} from './Column';
@@ -24,7 +24,8 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({label, icon, errorMessage, isInSheet, style, ...inputProps}: TextFieldProps) {
   const styles = useStyles();
-  const {fontFamily, fontSize} = useFont('heading', 'medium');
+  const colors = useColors();
+  const {fontFamily, fontSize} = useFont('heading', inputProps.value ? 'medium' : 'regular');
   const [isFocused, setIsFocused] = useState(false);
   // Unlike Text, an iOS TextInput ignores the layout direction.
   const textAlign = useLayoutDirection() === 'rtl' ? 'right' : 'left';
@@ -41,6 +42,7 @@ export function TextField({label, icon, errorMessage, isInSheet, style, ...input
           {...inputProps}
           aria-label={label}
           allowFontScaling={false}
+          placeholderTextColor={colors.textSecondary}
           style={[styles.input, {fontFamily, fontSize, textAlign}, style]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -61,5 +63,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.error},
-  input: {flex: 1, minWidth: 0, minHeight: BUTTON_HEIGHT, color: colors.text, outlineStyle: 'solid', outlineWidth: 0},
+  input: {flex: 1, minWidth: 0, minHeight: CONTROL_HEIGHT, color: colors.text, outlineStyle: 'solid', outlineWidth: 0},
 }));

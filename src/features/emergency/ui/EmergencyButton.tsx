@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {BUTTON_HEIGHT, typography} from '@/shared/theme/tokens';
+import {CONTROL_HEIGHT, typography} from '@/shared/theme/tokens';
 import {Circle} from '@/shared/ui/Circle';
 import {ConfirmationSheet} from '@/shared/ui/ConfirmationSheet';
 import {HoldControl, useHold} from '@/shared/ui/HoldControl';
@@ -29,8 +29,13 @@ export function EmergencyButton() {
   return (
     <>
       <HoldControl hold={hold} label={t('emergency.buttonLabel')} onAccessibilityActivate={openConfirmation}>
-        <Circle size={BUTTON_HEIGHT} color="error">
-          <ProgressRing progress={hold.progress} size={BUTTON_HEIGHT} strokeWidth={5} color="accent" trackColor="error">
+        <Circle size={CONTROL_HEIGHT} color="error">
+          <ProgressRing
+            progress={hold.progress}
+            size={CONTROL_HEIGHT}
+            strokeWidth={5}
+            color="accent"
+            trackColor="error">
             <Text weight="semibold" color="onError" selectable={false} style={styles.label}>
               {t('emergency.button')}
             </Text>
@@ -54,5 +59,5 @@ export function EmergencyButton() {
 
 const styles = StyleSheet.create({
   // The circle does not grow with the text size.
-  label: {fontSize: typography.body.fontSize},
+  label: {fontSize: typography.caption.fontSize},
 });

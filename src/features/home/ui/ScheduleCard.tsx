@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -11,6 +10,7 @@ import {getShiftInterval, getStartAvailability} from '@/entities/shift/model/shi
 import type {Shift} from '@/shared/api/generated';
 import {joinDetails} from '@/shared/i18n/bidi';
 import {useTimeFormatter} from '@/shared/i18n/useTimeFormatter';
+import {useCompactLayout} from '@/shared/theme/useCompactLayout';
 import {useClockValue} from '@/shared/time/clock';
 import {MINUTE_MS} from '@/shared/time/units';
 import {Card} from '@/shared/ui/Card';
@@ -18,32 +18,14 @@ import {Chip} from '@/shared/ui/Chip';
 import {Column} from '@/shared/ui/Column';
 import {Divider} from '@/shared/ui/Divider';
 import {Icon} from '@/shared/ui/Icon';
-import {MessageCard} from '@/shared/ui/MessageCard';
 import {Row} from '@/shared/ui/Row';
 import {Text} from '@/shared/ui/Text';
 
-export function ScheduleCard({shift, nextShift}: {shift: Shift | null; nextShift: Shift | null}) {
+export function ScheduleCard({shift}: {shift: Shift}) {
   const {t} = useTranslation();
-  const {formatInstant, formatTimeRange} = useTimeFormatter();
-  const nextShiftText =
-    nextShift &&
-    t('home.nextShift', {
-      date: formatInstant(nextShift.plannedStart, 'shortDate'),
-      timeRange: formatTimeRange(nextShift.plannedStart, nextShift.plannedEnd),
-    });
-
-  if (!shift) {
-    return (
-      <MessageCard
-        icon={CalendarOff}
-        tone="positive"
-        title={t('home.noShift')}
-        body={nextShiftText ?? t('home.noNextShift')}
-      />
-    );
-  }
-
+  const isCompact = useCompactLayout();
   const {start, end} = getShiftInterval(shift);
+
   return (
     <Card>
       <Row gap="sm" isWrapping>
@@ -55,17 +37,12 @@ export function ScheduleCard({shift, nextShift}: {shift: Shift | null; nextShift
         <Icon icon={MoveRight} size={24} color="textSecondary" />
         <ShiftTime label={t('home.end')} instant={end} align="end" />
       </Row>
-      <Divider />
+      {!isCompact && <Divider />}
       <Row gap="sm" isWrapping>
         {shift.zoneNames.map((zoneName, index) => (
           <Chip key={index} icon={MapPin} label={zoneName} />
         ))}
       </Row>
-      {nextShiftText && (
-        <Text variant="caption" color="textSecondary">
-          {nextShiftText}
-        </Text>
-      )}
     </Card>
   );
 }
@@ -100,7 +77,7 @@ function AvailabilityChip({shift}: {shift: Shift}) {
   }
   const label =
     minutesToStart > 0 ? t('home.startsIn', {duration: formatDuration(minutesToStart * MINUTE_MS)}) : t('home.ready');
-  return <Chip icon={Clock} label={label} tone={availability === 'ready' ? 'positive' : 'neutral'} />;
+  return availability === 'ready' ? <Chip icon={Clock} label={label} tone="positive" /> : <Chip label={label} />;
 }
 
 function ShiftTime({label, instant, align}: {label: string; instant: string; align: 'start' | 'end'}) {

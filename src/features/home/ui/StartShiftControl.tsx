@@ -79,6 +79,7 @@ function StartButtonFace({size, isEnabled, isStarting}: {size: number; isEnabled
   const {t} = useTranslation();
   const colors = useColors();
   const foreground = isEnabled ? 'onPrimary' : 'textSecondary';
+  const labelVariant = useCompactLayout() ? 'body' : 'heading';
 
   return (
     <Circle aria-hidden size={size} color={isEnabled || isStarting ? 'primary' : 'controlBackground'}>
@@ -87,7 +88,7 @@ function StartButtonFace({size, isEnabled, isStarting}: {size: number; isEnabled
       ) : (
         <Column gap="sm" isCentered>
           <Icon icon={Power} size={40} color={foreground} />
-          <Text variant="heading" color={foreground} align="center" selectable={false}>
+          <Text variant={labelVariant} weight="semibold" color={foreground} align="center" selectable={false}>
             {t('home.startShift')}
           </Text>
         </Column>

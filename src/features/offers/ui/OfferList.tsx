@@ -13,12 +13,13 @@ import {OfferCard} from './OfferCard';
 interface OfferListProps {
   /** Cards that scroll above the offers. */
   header: ReactNode;
-  emptyState: ReactElement | null;
+  renderEmptyState: (isBelowCards: boolean) => ReactElement | null;
 }
 
-export function OfferList({header, emptyState}: OfferListProps) {
+export function OfferList({header, renderEmptyState}: OfferListProps) {
   const {offers, acceptingOfferId, decliningOffer, acceptOffer, setDecliningOfferId} = useOfferList();
   const [headerHeight, setHeaderHeight] = useState(0);
+  const hasCards = headerHeight > 0;
 
   return (
     <>
@@ -32,9 +33,9 @@ export function OfferList({header, emptyState}: OfferListProps) {
             {header}
           </Column>
         }
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={renderEmptyState(hasCards)}
         renderItem={({item: offer, index}) => (
-          <View style={(index > 0 || headerHeight > 0) && styles.separated}>
+          <View style={(index > 0 || hasCards) && styles.separated}>
             <FadeView key={offer.id}>
               <OfferCard
                 offer={offer}

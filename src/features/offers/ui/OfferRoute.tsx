@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Offer} from '@/shared/api/generated';
+import {isolateText} from '@/shared/i18n/bidi';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {spacing} from '@/shared/theme/tokens';
 import {CardHeading} from '@/shared/ui/CardHeading';
@@ -30,7 +31,7 @@ export function OfferRoute({offer}: {offer: Offer}) {
             <IconBadge icon={Store} tone="positive" size={BADGE_SIZE} />
           </Column>
         }
-        title={offer.storeName}
+        title={isolateText(offer.storeName)}
         subtitle={offer.zoneName}
         trailing={
           <Text weight="medium" color={toStore ? 'text' : 'textSecondary'}>

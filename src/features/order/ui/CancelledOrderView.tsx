@@ -8,6 +8,7 @@ import type {Cancellation} from '@/entities/order/model/orderStoreState';
 import {useOperationsCall} from '@/entities/session/model/useOperationsCall';
 import {EmergencyButton} from '@/features/emergency/ui/EmergencyButton';
 import {EmergencyCard} from '@/features/emergency/ui/EmergencyCard';
+import {isolateText} from '@/shared/i18n/bidi';
 import {Button} from '@/shared/ui/Button';
 import {Screen, ScreenBody, ScreenFooter, ScreenHeader} from '@/shared/ui/Screen';
 import {StatusMessage} from '@/shared/ui/StatusMessage';
@@ -26,7 +27,7 @@ export function CancelledOrderView({cancellation}: {cancellation: Cancellation})
     <Screen>
       <ScreenHeader>
         <TitleBar
-          title={order.storeName}
+          title={isolateText(order.storeName)}
           subtitle={formatOrderReference(order, t)}
           exit="back"
           action={<EmergencyButton />}

@@ -1,6 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 
+import {isolateText} from '@/shared/i18n/bidi';
 import {usePhone} from '@/shared/lib/usePhone';
 import {CardHeading} from '@/shared/ui/CardHeading';
 import {IconButton} from '@/shared/ui/IconButton';
@@ -18,7 +19,7 @@ export function ContactRow({badge, name, phone, callLabel}: ContactRowProps) {
   return (
     <CardHeading
       leading={badge}
-      title={name}
+      title={isolateText(name)}
       subtitle={phone && formatDialNumber(phone)}
       trailing={phone && <IconButton icon={Phone} label={callLabel} onPress={() => dialNumber(phone)} />}
     />

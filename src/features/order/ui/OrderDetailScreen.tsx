@@ -13,6 +13,7 @@ import {EmergencyButton} from '@/features/emergency/ui/EmergencyButton';
 import {EmergencyCard} from '@/features/emergency/ui/EmergencyCard';
 import {joinDetails} from '@/shared/i18n/bidi';
 import type {ScreenProps} from '@/shared/navigation/routes';
+import {useCompactLayout} from '@/shared/theme/useCompactLayout';
 import {Card} from '@/shared/ui/Card';
 import {LinkRow} from '@/shared/ui/LinkRow';
 import {Screen, ScreenBody, ScreenHeader} from '@/shared/ui/Screen';
@@ -40,6 +41,7 @@ export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
 function CurrentOrderView({order}: {order: CurrentOrder}) {
   const {t} = useTranslation();
   const callOperations = useOperationsCall();
+  const isCompact = useCompactLayout();
   const stepText = t('order.stepNumber', {number: getStepIndex(order.state) + 1, total: IN_PROGRESS_STATES.length});
 
   return (
@@ -47,7 +49,7 @@ function CurrentOrderView({order}: {order: CurrentOrder}) {
       <ScreenHeader>
         <TitleBar
           title={t(`order.states.${order.state}`)}
-          subtitle={joinDetails([formatOrderReference(order, t), stepText])}
+          subtitle={joinDetails([formatOrderReference(order, t), isCompact ? null : stepText])}
           exit="back"
           action={<EmergencyButton />}
         />
@@ -57,18 +59,7 @@ function CurrentOrderView({order}: {order: CurrentOrder}) {
       <ScreenBody>
         <EmergencyCard />
         <RejectionNotice />
-        {isPickedUp(order) ? (
-          <>
-            <CustomerCard order={order} />
-            <StoreCard order={order} />
-          </>
-        ) : (
-          <>
-            <StoreMap order={order} />
-            <StoreCard order={order} />
-            <CustomerCard order={order} />
-          </>
-        )}
+        <StopCards order={order} />
         <Card isList>
           <LinkRow icon={Headset} label={t('order.problem')} onPress={callOperations} />
         </Card>
@@ -76,4 +67,16 @@ function CurrentOrderView({order}: {order: CurrentOrder}) {
       <StepControls order={order} />
     </Screen>
   );
+}
+
+/** What the current step needs comes first. */
+function StopCards({order}: {order: CurrentOrder}) {
+  const map = <StoreMap key="map" order={order} />;
+  const store = <StoreCard key="store" order={order} />;
+  const customer = <CustomerCard key="customer" order={order} />;
+
+  if (isPickedUp(order)) {
+    return [customer, store];
+  }
+  return order.state === 'at_store' ? [store, map, customer] : [map, store, customer];
 }

@@ -15,7 +15,7 @@ export function useCamera(onAbandon: () => void) {
   const [photo, setPhoto] = useState<CapturedPhoto | null>(null);
   const [problem, setProblem] = useState<CameraProblem | null>(null);
 
-  async function takePhoto(): Promise<void> {
+  async function capturePhoto(): Promise<void> {
     const permission = await permissions.requestPermission('camera');
     if (permission !== 'granted') {
       setProblem(permission === 'unavailable' ? 'unavailable' : 'denied');
@@ -23,7 +23,7 @@ export function useCamera(onAbandon: () => void) {
     }
     setProblem(null);
 
-    const result = await camera.takePhoto();
+    const result = await camera.capturePhoto();
     if (result.status === 'captured') {
       setPhoto({cameraUri: result.uri, fileName: `${generateId()}.jpg`});
     } else if (result.status === 'unavailable') {
@@ -33,16 +33,16 @@ export function useCamera(onAbandon: () => void) {
     }
   }
 
-  const openCamera = useEffectEvent(takePhoto);
+  const openCamera = useEffectEvent(capturePhoto);
   useEffect(() => void openCamera(), []);
 
   // A check, not a request: Android's prompt also counts as leaving the foreground, so a request would loop.
   const resumeIfGranted = useEffectEvent(async () => {
     if (problem === 'denied' && (await permissions.checkPermission('camera')) === 'granted') {
-      await takePhoto();
+      await capturePhoto();
     }
   });
   useEffect(() => appLifecycle.onForeground(() => void resumeIfGranted()), [appLifecycle]);
 
-  return {photo, problem, takePhoto: () => void takePhoto()};
+  return {photo, problem, capturePhoto: () => void capturePhoto()};
 }

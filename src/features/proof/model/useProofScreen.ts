@@ -27,7 +27,7 @@ export function useProofScreen(orderId: string) {
   const clock = useClock();
   const locationStore = useLocationStore();
   const orderStore = useOrderStore();
-  const {photo, problem: cameraProblem, takePhoto} = useCamera(() => navigation.goBack());
+  const {photo, problem: cameraProblem, capturePhoto} = useCamera(() => navigation.goBack());
   const isCancelled = useStore(orderStore, state => findCancellation(state, orderId) !== undefined);
   const proofStatus = useStore(orderStore, getProofStatus);
 
@@ -60,7 +60,7 @@ export function useProofScreen(orderId: string) {
     cameraProblem,
     submittedStatus: isSubmitted && !isCancelled ? proofStatus : null,
     isSaving: proofMutation.isPending,
-    takePhoto,
+    capturePhoto,
     confirmDelivery: proofMutation.mutate,
     closeScreen,
   };

@@ -47,7 +47,7 @@ export function ProofResult({order, status, onRetake, onClose}: ProofResultProps
       </ScreenBody>
       <ScreenFooter isTransparent>
         {status === 'required' ? (
-          <Button label={t('proof.takePhoto')} icon={Camera} onPress={onRetake} />
+          <Button label={t('proof.capturePhoto')} icon={Camera} onPress={onRetake} />
         ) : (
           <Button label={t('common.backToShift')} isLocked={isLocked} onPress={onClose} />
         )}

@@ -15,16 +15,16 @@ import {ProofResult} from './ProofResult';
 export function ProofScreen({route}: ScreenProps<'Proof'>) {
   const {t} = useTranslation();
   const {order} = route.params;
-  const {photo, cameraProblem, submittedStatus, isSaving, takePhoto, confirmDelivery, closeScreen} = useProofScreen(
+  const {photo, cameraProblem, submittedStatus, isSaving, capturePhoto, confirmDelivery, closeScreen} = useProofScreen(
     order.id,
   );
 
   function renderContent() {
     if (cameraProblem) {
-      return <CameraProblemView problem={cameraProblem} onRetry={takePhoto} onBack={closeScreen} />;
+      return <CameraProblemView problem={cameraProblem} onRetry={capturePhoto} onBack={closeScreen} />;
     }
     if (submittedStatus) {
-      return <ProofResult order={order} status={submittedStatus} onRetake={takePhoto} onClose={closeScreen} />;
+      return <ProofResult order={order} status={submittedStatus} onRetake={capturePhoto} onClose={closeScreen} />;
     }
     if (photo) {
       return (
@@ -32,7 +32,7 @@ export function ProofScreen({route}: ScreenProps<'Proof'>) {
           order={order}
           uri={photo.cameraUri}
           isSaving={isSaving}
-          onRetake={takePhoto}
+          onRetake={capturePhoto}
           onConfirm={() => confirmDelivery(photo)}
         />
       );

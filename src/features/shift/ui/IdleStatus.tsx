@@ -10,18 +10,26 @@ import {StatusMessage} from '@/shared/ui/StatusMessage';
 import {ElapsedTime} from './ElapsedTime';
 
 /** Shown while the courier has neither an order nor an offer. */
-export function IdleStatus({shift}: {shift: Shift}) {
+export function IdleStatus({shift, isTextOnly}: {shift: Shift; isTextOnly: boolean}) {
   const {t} = useTranslation();
   const isOffline = useOfflineStatus();
   const openBreak = shift.breaks.find(({endedAt}) => endedAt === null);
 
   if (openBreak) {
     const timer = <ElapsedTime since={openBreak.startedAt} variant="display" />;
-    return <StatusMessage icon={Coffee} tone="warning" title={timer} body={t('shift.breakBody')} />;
+    return (
+      <StatusMessage icon={Coffee} tone="warning" title={timer} body={t('shift.breakBody')} isTextOnly={isTextOnly} />
+    );
   }
   if (isOffline) {
     return (
-      <StatusMessage icon={WifiOff} tone="neutral" title={t('shift.offlineTitle')} body={t('shift.offlineBody')} />
+      <StatusMessage
+        icon={WifiOff}
+        tone="neutral"
+        title={t('shift.offlineTitle')}
+        body={t('shift.offlineBody')}
+        isTextOnly={isTextOnly}
+      />
     );
   }
   return (
@@ -31,6 +39,7 @@ export function IdleStatus({shift}: {shift: Shift}) {
       title={t('shift.waitingTitle')}
       body={t('shift.waitingBody')}
       isPulsing
+      isTextOnly={isTextOnly}
     />
   );
 }

@@ -34,7 +34,10 @@ export function ShiftScreen() {
     <Screen>
       <ShiftHeader shift={shift} />
       <OfflineBanner topic={order ? 'order' : 'offers'} />
-      <OfferList header={cards} emptyState={order ? null : <IdleStatus shift={shift} />} />
+      <OfferList
+        header={cards}
+        renderEmptyState={isBelowCards => (order ? null : <IdleStatus shift={shift} isTextOnly={isBelowCards} />)}
+      />
       <ShiftControls shift={shift} />
     </Screen>
   );

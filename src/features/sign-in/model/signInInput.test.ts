@@ -1,4 +1,4 @@
-import {parseCode, parsePhone} from './signInInput';
+import {getPhonePattern, parseCode, parsePhone} from './signInInput';
 
 describe('parsePhone', () => {
   it.each([
@@ -21,6 +21,12 @@ describe('parsePhone', () => {
 
   it.each(['', 'courier', '0770', '0770000000100000'])('rejects %p', text => {
     expect(parsePhone(text, 'IQ')).toBeUndefined();
+  });
+});
+
+describe('getPhonePattern', () => {
+  it('keeps the mobile prefix and masks the other digits', () => {
+    expect(getPhonePattern('IQ')).toBe('07XX XXX XXXX');
   });
 });
 

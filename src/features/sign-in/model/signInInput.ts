@@ -1,4 +1,5 @@
-import {parseDigits, parsePhoneNumberFromString, type CountryCode} from 'libphonenumber-js';
+import {getExampleNumber, parseDigits, parsePhoneNumberFromString, type CountryCode} from 'libphonenumber-js';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 
 export const CODE_LENGTH = 6;
 export const RESEND_DELAY_MS = 30_000;
@@ -8,6 +9,12 @@ export function parsePhone(text: string, defaultCountry: CountryCode): string | 
   const phone = parsePhoneNumberFromString(text, defaultCountry);
   // Only the length is checked: number ranges change faster than installed apps, and the server knows its couriers.
   return phone?.isPossible() ? phone.number : undefined;
+}
+
+/** Returns the shape of a national mobile number, such as `07XX XXX XXXX`. */
+export function getPhonePattern(country: CountryCode): string {
+  const example = getExampleNumber(country, mobileExamples)?.formatNational() ?? '';
+  return example.slice(0, 2) + example.slice(2).replace(/\d/g, 'X');
 }
 
 /** Returns the ASCII digits of a typed or pasted code. */

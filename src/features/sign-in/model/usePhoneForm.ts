@@ -6,13 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
 import {useSessionStore} from '@/entities/session/model/sessionStore';
+import {isolateLeftToRight} from '@/shared/i18n/bidi';
 import {describeError} from '@/shared/i18n/describeError';
 import {useLanguage} from '@/shared/i18n/i18n';
 import type {StackRoutes} from '@/shared/navigation/routes';
 import {useServices} from '@/shared/services/services';
 import {useClock} from '@/shared/time/clock';
 
-import {parsePhone, RESEND_DELAY_MS} from './signInInput';
+import {getPhonePattern, parsePhone, RESEND_DELAY_MS} from './signInInput';
 
 export function usePhoneForm() {
   const {t} = useTranslation();
@@ -51,6 +52,7 @@ export function usePhoneForm() {
 
   return {
     phoneText: field.value,
+    placeholder: isolateLeftToRight(getPhonePattern(defaultCountry)),
     errorMessage: fieldState.error?.message,
     isSubmitting: form.formState.isSubmitting,
     changePhoneText,

@@ -20,7 +20,7 @@ import {FormScreen} from './FormScreen';
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const endReason = useStore(useSessionStore(), state => state.endReason);
-  const {phoneText, errorMessage, isSubmitting, changePhoneText, submitPhone} = usePhoneForm();
+  const {phoneText, placeholder, errorMessage, isSubmitting, changePhoneText, submitPhone} = usePhoneForm();
 
   return (
     <FormScreen header={<BrandHeader />}>
@@ -42,6 +42,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         label={t('signIn.phoneLabel')}
         icon={Smartphone}
         value={phoneText}
+        placeholder={placeholder}
         errorMessage={errorMessage}
         autoComplete="tel"
         inputMode="tel"

@@ -8,7 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatOrderReference} from '@/entities/order/model/formatOrderReference';
 import {hasPickupEvent} from '@/entities/order/model/orderRules';
 import type {Order} from '@/shared/api/generated';
-import {joinDetails} from '@/shared/i18n/bidi';
+import {isolateText, joinDetails} from '@/shared/i18n/bidi';
 import {useMoneyFormatter} from '@/shared/i18n/moneyFormatter';
 import {useTimeFormatter} from '@/shared/i18n/useTimeFormatter';
 import type {ScreenProps} from '@/shared/navigation/routes';
@@ -42,7 +42,7 @@ export function OrderRecordScreen({route}: ScreenProps<'OrderRecord'>) {
   return (
     <Screen>
       <ScreenHeader>
-        <TitleBar title={order?.storeName ?? t('record.title')} subtitle={subtitle} exit="back" />
+        <TitleBar title={order ? isolateText(order.storeName) : t('record.title')} subtitle={subtitle} exit="back" />
       </ScreenHeader>
       <ScreenBody hasBottomInset>
         {!order && !error && <Skeleton rowCount={4} />}

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ManualEntry, StatementOrder} from '@/shared/api/generated';
-import {joinDetails} from '@/shared/i18n/bidi';
+import {isolateText, joinDetails} from '@/shared/i18n/bidi';
 import {useMoneyFormatter} from '@/shared/i18n/moneyFormatter';
 import {useTimeFormatter} from '@/shared/i18n/useTimeFormatter';
 import {createThemedStyles} from '@/shared/theme/theme';
@@ -73,7 +73,7 @@ function OrderRow({order}: {order: StatementOrder}) {
           <ProofImage orderId={order.id} size="thumbnail" style={styles.thumbnail} />
         )}
         <ItemText
-          title={order.storeName}
+          title={isolateText(order.storeName)}
           subtitle={formatInstant(order.occurredAt, 'time')}
           value={isCancelled ? t('order.cancellation.title') : formatIncome(order.fee, order.currency)}
           valueColor={isCancelled ? 'textSecondary' : 'onPrimaryContainer'}
@@ -154,6 +154,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   item: {paddingVertical: spacing.md},
   // The value moves to its own line when it would leave the description less than this width.
-  description: {flexGrow: 1, flexBasis: 110},
+  description: {flexGrow: 1, flexBasis: 130},
   thumbnail: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.thumbnail},
 }));

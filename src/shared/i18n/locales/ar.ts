@@ -43,7 +43,7 @@ export const ar: ArabicTranslation<typeof en> = {
   },
   currencies: {IQD: 'د.ع', USD: 'دولار'},
   datePatterns: {
-    time: 'h:mm A',
+    time: 'h:mm\u00a0A',
     hourAndMinute: 'h:mm',
     meridiem: 'A',
     day: 'D',
@@ -298,7 +298,7 @@ export const ar: ArabicTranslation<typeof en> = {
     opening: 'جارٍ فتح الكاميرا…',
     retake: 'إعادة',
     confirm: 'تأكيد التسليم',
-    takePhoto: 'التقاط صورة',
+    capturePhoto: 'التقاط صورة',
     backToOrder: 'العودة إلى الطلب',
     deniedTitle: 'إذن الكاميرا متوقف',
     deniedBody: 'تأكيد التسليم يحتاج إلى صورة. اسمح بالكاميرا من الإعدادات للمتابعة.',

@@ -28,7 +28,7 @@ export const en = {
   },
   currencies: {IQD: 'IQD', USD: 'USD'},
   datePatterns: {
-    time: 'h:mm A',
+    time: 'h:mm\u00a0A',
     hourAndMinute: 'h:mm',
     meridiem: 'A',
     day: 'D',
@@ -64,7 +64,7 @@ export const en = {
   offline: {
     savedData: "You're offline. Showing saved data.",
     offers: "You're offline. Offers need a connection.",
-    order: "You're offline. Keep going, your steps will be saved.",
+    order: "You're offline. Your steps will be saved.",
     pendingSteps_one: "You're offline. {{count}} step is saved and will be sent.",
     pendingSteps_other: "You're offline. {{count}} steps are saved and will be sent.",
     delayedSteps_one: '{{count}} step is saved and will be sent.',
@@ -264,7 +264,7 @@ export const en = {
     opening: 'Opening the camera…',
     retake: 'Retake',
     confirm: 'Confirm delivery',
-    takePhoto: 'Take photo',
+    capturePhoto: 'Take photo',
     backToOrder: 'Back to order',
     deniedTitle: 'Camera access is off',
     deniedBody: 'You need a photo to confirm a delivery. Allow the camera in Settings to continue.',
