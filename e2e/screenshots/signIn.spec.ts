@@ -3,6 +3,14 @@ import {test} from './fixtures';
 test.describe('launch', () => {
   test.use({expectedError: /TypeError/});
 
+  test('splash', async ({app, page, captureState}) => {
+    // The stand-in storage awaits what it reads, so the stored state never loads.
+    await page.addInitScript('Storage.prototype.getItem = () => new Promise(() => {})');
+
+    await app.launchApp();
+    await captureState('launch-splash', page.locator('svg'));
+  });
+
   test('render error', async ({app, page, courier, backOffice, captureState}) => {
     await backOffice.scheduleShift(courier);
     const {data: today} = await courier.api.getTodayShift();

@@ -37,7 +37,7 @@ export function IdleStatus({shift, isTextOnly}: {shift: Shift; isTextOnly: boole
       icon={Radar}
       tone="positive"
       title={t('shift.waitingTitle')}
-      body={t('shift.waitingBody')}
+      body={isTextOnly ? undefined : t('shift.waitingBody')}
       isPulsing
       isTextOnly={isTextOnly}
     />

@@ -7,6 +7,7 @@ import {useMoneyFormatter} from '@/shared/i18n/moneyFormatter';
 import {useTimeFormatter} from '@/shared/i18n/useTimeFormatter';
 import {createThemedStyles} from '@/shared/theme/theme';
 import {spacing, typography} from '@/shared/theme/tokens';
+import {Column} from '@/shared/ui/Column';
 import {Text} from '@/shared/ui/Text';
 import {Touchable} from '@/shared/ui/Touchable';
 
@@ -31,53 +32,68 @@ export function EarningsChart({days, currency, onSelectDay}: EarningsChartProps)
   const bars = days.map(({period, items}) => ({dayStart: period.start, amount: sumEarnings(items, currency)}));
   const maxAmount = Math.max(1, ...bars.map(bar => bar.amount));
 
-  function formatAxisLabel(dayStart: number, index: number): string {
-    if (days.length === DAYS_PER_WEEK) {
+  return (
+    <Column gap="xs">
+      <View role="group" aria-label={t('statement.earnings')} style={styles.bars}>
+        {bars.map(({dayStart, amount}) => (
+          <Touchable
+            key={dayStart}
+            aria-label={joinDetails([formatInstant(dayStart, 'longDate'), formatWithCurrency(amount, currency)])}
+            disabled={dayStart > today}
+            style={styles.column}
+            onPress={() => onSelectDay(dayStart)}>
+            <View
+              style={[
+                styles.bar,
+                dayStart === today && styles.todayBar,
+                dayStart > today && styles.futureBar,
+                {height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * amount) / maxAmount)},
+              ]}
+            />
+          </Touchable>
+        ))}
+      </View>
+      <DayAxis dayStarts={bars.map(bar => bar.dayStart)} />
+    </Column>
+  );
+}
+
+function DayAxis({dayStarts}: {dayStarts: number[]}) {
+  const styles = useStyles();
+  const today = useToday();
+  const {formatInstant} = useTimeFormatter();
+
+  function formatLabel(dayStart: number, index: number): string {
+    if (dayStarts.length === DAYS_PER_WEEK) {
       return formatInstant(dayStart, 'weekday');
     }
     return index % DAYS_PER_WEEK === 0 ? formatInstant(dayStart, 'day') : '';
   }
 
   return (
-    <View role="group" aria-label={t('statement.earnings')} style={styles.chart}>
-      {bars.map(({dayStart, amount}, index) => (
-        <Touchable
-          key={dayStart}
-          aria-label={joinDetails([formatInstant(dayStart, 'longDate'), formatWithCurrency(amount, currency)])}
-          disabled={dayStart > today}
-          style={styles.column}
-          onPress={() => onSelectDay(dayStart)}>
-          <View
-            style={[
-              styles.bar,
-              dayStart === today && styles.todayBar,
-              dayStart > today && styles.futureBar,
-              {height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * amount) / maxAmount)},
-            ]}
-          />
-          <View style={styles.axisLabel}>
-            <Text
-              weight={dayStart === today ? 'semibold' : 'regular'}
-              color={dayStart === today ? 'text' : 'textSecondary'}
-              align="center"
-              style={styles.axisText}>
-              {formatAxisLabel(dayStart, index)}
-            </Text>
-          </View>
-        </Touchable>
+    <View aria-hidden style={styles.axis}>
+      {dayStarts.map((dayStart, index) => (
+        <View key={dayStart} style={styles.column}>
+          <Text
+            weight={dayStart === today ? 'semibold' : 'regular'}
+            color={dayStart === today ? 'text' : 'textSecondary'}
+            align="center"
+            style={styles.axisLabel}>
+            {formatLabel(dayStart, index)}
+          </Text>
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  chart: {flexDirection: 'row', height: MAX_BAR_HEIGHT + spacing.xs + typography.caption.lineHeight},
-  column: {flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs},
+  bars: {flexDirection: 'row', height: MAX_BAR_HEIGHT},
+  column: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
   bar: {width: '80%', borderRadius: spacing.sm, backgroundColor: colors.primaryMuted},
   todayBar: {backgroundColor: colors.primary},
   futureBar: {backgroundColor: colors.controlBackground},
-  // Wider than a month's column, so it must not take the presses of the neighboring days.
-  axisLabel: {width: 48, height: typography.caption.lineHeight, pointerEvents: 'none'},
-  // The columns do not grow with the text size.
-  axisText: {fontSize: 13, lineHeight: typography.caption.lineHeight},
+  axis: {flexDirection: 'row'},
+  // A label is wider than a month's column, and the columns do not grow with the text size.
+  axisLabel: {width: 48, fontSize: 13, lineHeight: typography.caption.lineHeight},
 }));

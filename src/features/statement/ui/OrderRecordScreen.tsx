@@ -75,8 +75,13 @@ function OutcomeCard({order: {id, deliveredAt}}: {order: Order}) {
   }
 
   return (
-    <Touchable aria-label={t('record.viewPhoto')} onPress={() => navigation.navigate('ProofPhoto', {orderId: id})}>
-      <ProofImage orderId={id} size="full" style={styles.photo} />
+    <View>
+      <Touchable aria-label={t('record.viewPhoto')} onPress={() => navigation.navigate('ProofPhoto', {orderId: id})}>
+        <ProofImage orderId={id} size="full" style={styles.photo} />
+        <View style={styles.expandIcon}>
+          <IconBadge icon={Maximize2} tone="card" size={48} />
+        </View>
+      </Touchable>
       <View style={styles.status}>
         <Chip
           icon={Check}
@@ -84,10 +89,7 @@ function OutcomeCard({order: {id, deliveredAt}}: {order: Order}) {
           tone="positive"
         />
       </View>
-      <View style={styles.expandIcon}>
-        <IconBadge icon={Maximize2} tone="card" size={48} />
-      </View>
-    </Touchable>
+    </View>
   );
 }
 
@@ -111,6 +113,6 @@ function AmountsCard({order}: {order: Order}) {
 
 const styles = StyleSheet.create({
   photo: {height: 214, borderRadius: radius.card},
-  status: {position: 'absolute', top: spacing.md, start: spacing.md},
+  status: {position: 'absolute', top: spacing.md, start: spacing.md, pointerEvents: 'none'},
   expandIcon: {position: 'absolute', bottom: spacing.md, end: spacing.md},
 });
