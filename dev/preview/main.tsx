@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 
 import {App} from '@/app/App';
+import {createRuntimeHost} from '@/app/runtime/runtimeHost';
 
 import {SmsBanner} from './components/SmsBanner';
 import {DesktopPreview} from './desktop/DesktopPreview';
@@ -22,7 +23,7 @@ function renderApp(): void {
 
   root.render(
     <>
-      <App services={createPreviewServices()} />
+      <App runtimeHost={createRuntimeHost(createPreviewServices())} />
       <SmsBanner />
     </>,
   );

@@ -2,6 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import {Profiler, useEffect, useState} from 'react';
 
 import {App} from '@/app/App';
+import {createRuntimeHost} from '@/app/runtime/runtimeHost';
 import type {Order} from '@/shared/api/generated';
 import type {Services} from '@/shared/services/services';
 
@@ -11,21 +12,24 @@ import {buildActiveShift, buildOrder, STORE_POSITION} from './fixtures';
 import {createProcess} from './process';
 import {flushPendingWork} from './time';
 
-function AppProcess({services}: {services: Services}) {
+function AppProcess({services, hasActivity}: {services: Services; hasActivity: boolean}) {
   const [appProcess] = useState(() => createProcess(services));
+  const [runtimeHost] = useState(() => createRuntimeHost(appProcess.services));
   useEffect(() => appProcess.killProcess, [appProcess]);
-  return <App services={appProcess.services} />;
+  useEffect(() => runtimeHost.stopRuntimes, [runtimeHost]);
+  return hasActivity && <App runtimeHost={runtimeHost} />;
 }
 
 /** `onCommit` is a mock function that React calls after each render of any part of the app. */
 export async function launchApp(environment: TestEnvironment) {
   const onCommit = jest.fn();
-  installBackButton();
-  await render(
+  const createRoot = (hasActivity: boolean) => (
     <Profiler id="app" onRender={onCommit}>
-      <AppProcess services={environment.services} />
-    </Profiler>,
+      <AppProcess services={environment.services} hasActivity={hasActivity} />
+    </Profiler>
   );
+  installBackButton();
+  await render(createRoot(true));
   await flushPendingWork();
 
   /** Kills the app and launches it again on the same phone. */
@@ -34,7 +38,19 @@ export async function launchApp(environment: TestEnvironment) {
     await launchApp(environment);
   }
 
-  return {...environment, onCommit, relaunchApp};
+  /** Unmounts the app and discards its window while the process keeps running, as Android can. */
+  async function destroyActivity(): Promise<void> {
+    environment.services.appLifecycle.moveToBackground();
+    environment.services.display.setKeepAwake(false);
+    await screen.rerender(createRoot(false));
+  }
+
+  async function createActivity(): Promise<void> {
+    await screen.rerender(createRoot(true));
+    await environment.returnToApp();
+  }
+
+  return {...environment, onCommit, relaunchApp, destroyActivity, createActivity};
 }
 
 export function launchSignedOut(options?: EnvironmentOptions) {

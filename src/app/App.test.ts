@@ -76,7 +76,7 @@ describe('launch', () => {
     expect(getButton('Send code')).toBeEnabled();
   });
 
-  it('leaves no timer running once it is unmounted', async () => {
+  it('leaves no timer running once its runtimes are stopped', async () => {
     await launchOnShift();
 
     await screen.unmount();

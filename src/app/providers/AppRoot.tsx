@@ -3,24 +3,23 @@ import {useStore} from 'zustand';
 import {PreferencesContext} from '@/entities/preferences/model/preferencesStore';
 import {SessionStoreContext} from '@/entities/session/model/sessionStore';
 import {ConnectionContext} from '@/shared/api/connectionStore';
-import {useServices} from '@/shared/services/services';
 import {ClockContext} from '@/shared/time/clock';
 import {ToastContext} from '@/shared/toast/toastStore';
 
 import {SignInNavigator} from '../navigation/SignInNavigator';
-import {loadAppRuntime, type AppRuntime} from '../runtime/appRuntime';
+import type {AppRuntime} from '../runtime/appRuntime';
+import type {RuntimeHost} from '../runtime/runtimeHost';
 import {useRuntime} from '../runtime/useRuntime';
 import {LaunchScreen} from '../screens/LaunchScreen';
 import {CourierRoot} from './CourierRoot';
 import {PresentationProvider} from './PresentationProvider';
 
-export function AppRoot() {
-  const services = useServices();
-  const runtime = useRuntime(() => loadAppRuntime(services));
-  return runtime ? <LoadedApp runtime={runtime} /> : <LaunchScreen />;
+export function AppRoot({runtimeHost}: {runtimeHost: RuntimeHost}) {
+  const runtime = useRuntime(runtimeHost.getAppRuntime);
+  return runtime ? <LoadedApp runtimeHost={runtimeHost} runtime={runtime} /> : <LaunchScreen />;
 }
 
-function LoadedApp({runtime}: {runtime: AppRuntime}) {
+function LoadedApp({runtimeHost, runtime}: {runtimeHost: RuntimeHost; runtime: AppRuntime}) {
   const preferences = useStore(runtime.preferencesStore);
   const session = useStore(runtime.sessionStore, state => state.session);
 
@@ -32,7 +31,7 @@ function LoadedApp({runtime}: {runtime: AppRuntime}) {
             <PreferencesContext value={runtime.preferencesStore}>
               <SessionStoreContext value={runtime.sessionStore}>
                 {session ? (
-                  <CourierRoot key={session.token} appRuntime={runtime} session={session} />
+                  <CourierRoot key={session.token} runtimeHost={runtimeHost} appRuntime={runtime} session={session} />
                 ) : (
                   <SignInNavigator />
                 )}

@@ -14,19 +14,20 @@ import {CurrencyContext} from '@/shared/i18n/moneyFormatter';
 import {OffShiftNavigator} from '../navigation/OffShiftNavigator';
 import {ShiftNavigator} from '../navigation/ShiftNavigator';
 import type {AppRuntime} from '../runtime/appRuntime';
-import {loadCourierRuntime} from '../runtime/courierRuntime';
+import type {RuntimeHost} from '../runtime/runtimeHost';
 import {useRuntime} from '../runtime/useRuntime';
 import {FailureScreen} from '../screens/FailureScreen';
 import {LaunchScreen} from '../screens/LaunchScreen';
 import {RecoveryBoundary} from './RecoveryBoundary';
 
 interface CourierRootProps {
+  runtimeHost: RuntimeHost;
   appRuntime: AppRuntime;
   session: CourierSession;
 }
 
-export function CourierRoot({appRuntime, session}: CourierRootProps) {
-  const stores = useRuntime(() => loadCourierRuntime(appRuntime, session))?.stores;
+export function CourierRoot({runtimeHost, appRuntime, session}: CourierRootProps) {
+  const stores = useRuntime(() => runtimeHost.getCourierRuntime(appRuntime, session))?.stores;
   if (!stores) {
     return <LaunchScreen />;
   }
@@ -54,7 +55,6 @@ export function CourierRoot({appRuntime, session}: CourierRootProps) {
   );
 }
 
-// This boundary is below the runtime, so tracking and the outbox keep running after a render error.
 function CourierScreens() {
   const isOnShift = useStore(useShiftStore(), state => isShiftRunning(state.shift));
   return (

@@ -9,19 +9,27 @@ import {startNotifications} from './notifications';
 import {startScheduler} from './scheduler';
 import {startShiftTracking} from './shiftTracking';
 
+export type CourierRuntime = Awaited<ReturnType<typeof loadCourierRuntime>>;
+
 /** Everything that runs outside React for a signed-in courier. */
 export async function loadCourierRuntime(appRuntime: AppRuntime, session: CourierSession) {
   const stores = await loadCourierStores(appRuntime, session);
 
+  function clearSessionData(): void {
+    if (session.signal.aborted) {
+      stores.orderStore.clearServerData();
+    }
+    stores.queryClient.clear();
+  }
+
   function startRuntime(): Unsubscribe {
-    session.signal.addEventListener('abort', stores.orderStore.clearServerData);
     return combineSubscriptions(
+      // Runs before the listeners are removed, so that the notifications of cleared orders go too.
+      clearSessionData,
       invalidateDependentData(stores),
       startNotifications(stores),
       startShiftTracking(stores),
       startScheduler(stores),
-      () => session.signal.removeEventListener('abort', stores.orderStore.clearServerData),
-      () => stores.queryClient.clear(),
     );
   }
 

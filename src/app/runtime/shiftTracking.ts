@@ -56,6 +56,8 @@ function acquireResources({services, session, i18n, locationStore, permissionSto
   const unsubscribe = combineSubscriptions(
     permissionStore.subscribe(startLocationUpdates),
     appLifecycle.onForeground(() => void permissionStore.refreshPermissions()),
+    // Android keeps this flag on the activity's window, which may be a new one.
+    appLifecycle.onForeground(() => display.setKeepAwake(true)),
   );
   void permissionStore.refreshPermissions();
   push.register(session.token);

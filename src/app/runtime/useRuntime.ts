@@ -1,17 +1,12 @@
 import {useEffect, useState} from 'react';
 
-import type {Unsubscribe} from '@/shared/services/subscription';
-
-/** Loads a runtime once, and runs it while the component is mounted. A failed load reaches the error boundary. */
-export function useRuntime<Runtime extends {startRuntime: () => Unsubscribe}>(
-  loadRuntime: () => Promise<Runtime>,
-): Runtime | null {
-  const [runtimePromise] = useState(loadRuntime);
+/** Returns null until the runtime has loaded. A failed load reaches the error boundary. */
+export function useRuntime<Runtime>(getRuntime: () => Promise<Runtime>): Runtime | null {
+  const [runtimePromise] = useState(getRuntime);
   const [runtime, setRuntime] = useState<Runtime | null>(null);
   const [loadError, setLoadError] = useState<Error | null>(null);
 
   useEffect(() => void runtimePromise.then(setRuntime, setLoadError), [runtimePromise]);
-  useEffect(() => runtime?.startRuntime(), [runtime]);
 
   if (loadError) {
     throw loadError;
