@@ -1,3 +1,5 @@
+import {screen} from '@testing-library/react-native';
+
 import {
   deliverWithPhoto,
   getButton,
@@ -9,6 +11,15 @@ import {
   pressAndroidBack,
   pressButton,
 } from '../../../dev/testing';
+
+it('opens the camera with no native modal beneath it', async () => {
+  await launchOnOrder({state: 'heading_to_customer'});
+
+  await pressAfterLock('Deliver');
+
+  const nativeScreens = screen.container.queryAll(element => element.props.stackPresentation !== undefined);
+  expect(nativeScreens.map(element => element.props.stackPresentation)).toEqual(['push', 'push', 'push']);
+});
 
 describe('Android back', () => {
   it('stays on Shift', async () => {

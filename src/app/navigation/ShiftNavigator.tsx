@@ -14,8 +14,13 @@ export function ShiftNavigator() {
     <StackContainer initialRouteName="Shift">
       <Stack.Screen name="Shift" component={ShiftScreen} options={{gestureEnabled: false}} />
       <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      {/* Not a modal: on iOS, dismissing one also dismisses the camera above it, which then never reports a result. */}
+      <Stack.Screen
+        name="Proof"
+        component={ProofScreen}
+        options={{animation: 'slide_from_bottom', gestureEnabled: false}}
+      />
       <Stack.Group screenOptions={{presentation: 'fullScreenModal', animation: 'slide_from_bottom'}}>
-        <Stack.Screen name="Proof" component={ProofScreen} />
         <Stack.Screen name="Statement">{() => <StatementScreen isModal />}</Stack.Screen>
         <Stack.Screen name="Settings">{() => <CourierSettingsScreen isModal />}</Stack.Screen>
         <Stack.Screen name="OrderRecord" component={OrderRecordScreen} />
