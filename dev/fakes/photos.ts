@@ -11,6 +11,7 @@ interface FakeCamera extends Camera {
 
 interface FakePhotoFiles extends PhotoFiles, StorageFailureControls {
   getFileNames(): string[];
+  setMoveDuration(durationMs: number): void;
 }
 
 function createTemporaryUri(launchCount: number): string {
@@ -36,9 +37,15 @@ export function createFakeCamera(createPhotoUri = createTemporaryUri): FakeCamer
 /** A file's content is the URI that the camera returned, so a test can tell which photo was uploaded. */
 export function createFakePhotoFiles(backend: StorageBackend = new Map()): FakePhotoFiles {
   const storage = createFakeKeyValueStorage(backend);
+  let moveDurationMs = 0;
 
   return {
-    moveFromCamera: (temporaryUri, fileName) => storage.setItem(fileName, temporaryUri),
+    async moveFromCamera(temporaryUri, fileName) {
+      if (moveDurationMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, moveDurationMs));
+      }
+      await storage.setItem(fileName, temporaryUri);
+    },
     hasFile: async fileName => (await storage.getItem(fileName)) !== null,
     removeFile: fileName => storage.removeItem(fileName),
     getUri: fileName => backend.get(fileName) ?? `file:///documents/${fileName}`,
@@ -50,6 +57,9 @@ export function createFakePhotoFiles(backend: StorageBackend = new Map()): FakeP
       return new Blob([content], {type: 'image/jpeg'});
     },
     getFileNames: () => [...backend.keys()],
+    setMoveDuration(durationMs) {
+      moveDurationMs = durationMs;
+    },
     setReadFailure: storage.setReadFailure,
     setWriteFailure: storage.setWriteFailure,
   };

@@ -1,11 +1,8 @@
 import Headset from 'lucide-react-native/icons/headset';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {formatOrderReference} from '@/entities/order/model/formatOrderReference';
 import {getStepIndex, IN_PROGRESS_STATES, isPickedUp, type CurrentOrder} from '@/entities/order/model/orderRules';
-import {useCurrentOrder, useOrderStore} from '@/entities/order/model/orderStore';
-import {findCancellation} from '@/entities/order/model/orderStoreState';
 import {OfflineBanner} from '@/entities/order/ui/OfflineBanner';
 import {StepBar} from '@/entities/order/ui/StepBar';
 import {useOperationsCall} from '@/entities/session/model/useOperationsCall';
@@ -19,6 +16,7 @@ import {LinkRow} from '@/shared/ui/LinkRow';
 import {Screen, ScreenBody, ScreenHeader} from '@/shared/ui/Screen';
 import {TitleBar} from '@/shared/ui/TitleBar';
 
+import {useOrderDetailScreen} from '../model/useOrderDetailScreen';
 import {CancelledOrderView} from './CancelledOrderView';
 import {CustomerCard} from './CustomerCard';
 import {RejectionNotice} from './RejectionNotice';
@@ -27,15 +25,13 @@ import {StoreCard} from './StoreCard';
 import {StoreMap} from './StoreMap';
 
 export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>) {
-  const {orderId} = route.params;
-  const order = useCurrentOrder();
-  const cancellation = useStore(useOrderStore(), state => findCancellation(state, orderId));
+  const {order, cancellation} = useOrderDetailScreen(route.params.orderId);
 
   if (cancellation) {
     return <CancelledOrderView cancellation={cancellation} />;
   }
   // After the delivery this screen stays empty beneath the proof screen, which then returns to Shift.
-  return order?.id === orderId ? <CurrentOrderView order={order} /> : <Screen />;
+  return order ? <CurrentOrderView order={order} /> : <Screen />;
 }
 
 function CurrentOrderView({order}: {order: CurrentOrder}) {

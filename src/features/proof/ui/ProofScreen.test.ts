@@ -182,6 +182,34 @@ describe('upload', () => {
   });
 });
 
+describe('closing the screen while the photo is being saved', () => {
+  const SAVE_DURATION_MS = 300;
+
+  async function closeDuringSave({photoFiles}) {
+    photoFiles.setMoveDuration(SAVE_DURATION_MS);
+    await deliverWithPhoto();
+    await pressButton('Close');
+    await advanceTime(SAVE_DURATION_MS);
+  }
+
+  it('ends on Shift once the order is delivered', async () => {
+    const {services} = await launchAtCustomer();
+
+    await closeDuringSave(services);
+
+    expect(listTexts()).toContain('Waiting for offers');
+  });
+
+  it('ends on Shift with the pending upload while offline', async () => {
+    const {services, goOffline} = await launchAtCustomer();
+    await goOffline();
+
+    await closeDuringSave(services);
+
+    expect(listTexts()).toEqual(expect.arrayContaining(['On duty', 'Delivered – pending upload']));
+  });
+});
+
 describe.each(['photoFiles', 'keyValueStorage'])('a failed write to %s', storageName => {
   async function deliverWithWriteFailure() {
     const app = await launchAtCustomer();
