@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from './Button';
@@ -28,8 +29,14 @@ export function ConfirmationSheet({
   onClose,
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
+  const isConfirmed = useRef(false);
 
   function closeAndConfirm(): void {
+    // The button stays pressable while the sheet slides out.
+    if (isConfirmed.current) {
+      return;
+    }
+    isConfirmed.current = true;
     onClose();
     onConfirm();
   }
