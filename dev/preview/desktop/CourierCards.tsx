@@ -14,12 +14,20 @@ export function BackOfficeCard({courierPhone}: {courierPhone: string | null}) {
     sendRequest(phone => runBackOfficeAction(phone, action));
   }
 
+  function scheduleShift(): void {
+    sendRequest(async phone => {
+      await runBackOfficeAction(phone, 'schedule-shift');
+      // Home does not poll, and a browser has no pull to refresh.
+      window.location.reload();
+    });
+  }
+
   return (
     <Card title="Back office" caption={caption} errorMessage={errorMessage}>
       <ControlFieldset disabled={!courierPhone}>
         <button onClick={() => runAction('create-order')}>Create order</button>
         <button onClick={() => runAction('cancel-order')}>Cancel order</button>
-        <button onClick={() => runAction('schedule-shift')}>Schedule shift</button>
+        <button onClick={scheduleShift}>Schedule shift</button>
         <button onClick={() => runAction('acknowledge-alert')}>Acknowledge alert</button>
       </ControlFieldset>
     </Card>
