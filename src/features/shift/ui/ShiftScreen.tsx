@@ -2,7 +2,7 @@ import {OfflineBanner} from '@/entities/order/ui/OfflineBanner';
 import {EmergencyCard} from '@/features/emergency/ui/EmergencyCard';
 import {OfferList} from '@/features/offers/ui/OfferList';
 import {CancellationList} from '@/features/order/ui/CancellationList';
-import {CurrentOrderCard} from '@/features/order/ui/CurrentOrderCard';
+import {OrderProgressCard} from '@/features/order/ui/OrderProgressCard';
 import {RejectionNotice} from '@/features/order/ui/RejectionNotice';
 import {PendingUploadCard} from '@/features/proof/ui/PendingUploadCard';
 import {Screen} from '@/shared/ui/Screen';
@@ -25,7 +25,7 @@ export function ShiftScreen() {
       <CancellationList />
       <RejectionNotice />
       {order && pendingProof && <PendingUploadCard storeName={order.storeName} fileName={pendingProof.fileName} />}
-      {order && !pendingProof && <CurrentOrderCard order={order} />}
+      {order && !pendingProof && <OrderProgressCard order={order} />}
       <ShiftNotices shift={shift} />
     </>
   );

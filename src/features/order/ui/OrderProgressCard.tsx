@@ -14,7 +14,7 @@ import {Column} from '@/shared/ui/Column';
 import {Row} from '@/shared/ui/Row';
 import {Text} from '@/shared/ui/Text';
 
-export function CurrentOrderCard({order}: {order: CurrentOrder}) {
+export function OrderProgressCard({order}: {order: CurrentOrder}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatWithCurrency} = useMoneyFormatter();
