@@ -115,3 +115,11 @@ test('cancellation after the pickup', {tag: '@main'}, async ({app, courier, back
   await app.pressButton('common.backToShift');
   await captureState('shift-cancelled-after-pickup', app.getButton('common.dismiss'));
 });
+
+test('cancellation during the photo review', async ({app, courier, backOffice, captureState}) => {
+  const orderId = await courier.createCurrentOrder('heading_to_customer');
+  await app.launchApp(courier);
+  await app.pressButton('order.actions.delivered');
+  await backOffice.cancelOrder(orderId);
+  await captureState('proof-cancelled', app.getText('proof.cancelledTitle'));
+});

@@ -3,6 +3,7 @@ import {test} from './fixtures';
 import history from './history.json';
 
 test('six weeks of history', {tag: '@main'}, async ({app, apiUrl, backOffice, captureState}, {project}) => {
+  // Each project that runs the @main tag has a seeded courier.
   const phone = history.phonesByProject[project.name as keyof typeof history.phonesByProject];
   const photo = app.getControl('img', 'proof.title').first();
   await app.launchApp(await createSession(apiUrl, backOffice, phone));

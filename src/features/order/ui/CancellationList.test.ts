@@ -51,14 +51,46 @@ it('names the credited store payment after a pickup', async () => {
   expect(getValueAfter('Cancelled')).toMatch('The 20,000 IQD you paid the store is credited to you.');
 });
 
-it('closes the photo review', async () => {
-  const {account} = await launchOnOrder({state: 'heading_to_customer'});
-  await pressAfterLock('Deliver');
-  account.cancelOrder();
+describe('after "Deliver"', () => {
+  async function cancelOrderAfterCamera(cameraStatus) {
+    const app = await launchOnOrder({state: 'heading_to_customer'});
+    app.services.camera.setResultStatus(cameraStatus);
+    await pressAfterLock('Deliver');
+    app.account.cancelOrder();
+    await waitForPoll();
+    return app;
+  }
 
-  await waitForPoll();
+  it('replaces the amount to collect with a warning', async () => {
+    await cancelOrderAfterCamera('captured');
 
-  expect(listTexts()).toEqual(expect.arrayContaining(['Cancelled', 'Back to shift']));
+    expect(listTexts()).toContain('This order was just cancelled');
+    expect(listTexts()).not.toContain('Collect from customer');
+  });
+
+  it('sends a confirmed photo for review', async () => {
+    const {account} = await cancelOrderAfterCamera('captured');
+
+    await pressButton('Confirm delivery');
+
+    expect(account.lateSubmissions).toEqual(['delivered']);
+    expect(getValueAfter('Cancelled')).toBe(UNDER_REVIEW_TEXT);
+  });
+
+  it('sends nothing when the courier closes the photo', async () => {
+    const {account} = await cancelOrderAfterCamera('captured');
+
+    await pressButton('Close');
+
+    expect(account.lateSubmissions).toEqual([]);
+    expect(listTexts()).toEqual(expect.arrayContaining(['Cancelled', 'Back to shift']));
+  });
+
+  it('shows the cancellation at once when there is no photo', async () => {
+    await cancelOrderAfterCamera('unavailable');
+
+    expect(listTexts()).toEqual(expect.arrayContaining(['Cancelled', 'Back to shift']));
+  });
 });
 
 describe('card on Shift', () => {

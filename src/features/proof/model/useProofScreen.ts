@@ -43,22 +43,24 @@ export function useProofScreen(orderId: string) {
 
   // Once the proof is queued, the order has no step left to return to.
   function closeScreen(): void {
-    navigation.dispatch(proofStatus === 'required' ? StackActions.pop() : StackActions.popToTop());
+    navigation.dispatch(proofStatus === 'required' || isCancelled ? StackActions.pop() : StackActions.popToTop());
   }
 
   useEffect(() => interceptBackButton(closeScreen));
 
-  // Order detail explains the cancellation.
+  // The courier may have handed the order over before its cancellation, so an unconfirmed photo stays on screen.
+  const shouldShowCancellation = isCancelled && (isSubmitted || cameraProblem !== null);
   useEffect(() => {
-    if (isCancelled) {
+    if (shouldShowCancellation) {
       navigation.goBack();
     }
-  }, [isCancelled, navigation]);
+  }, [shouldShowCancellation, navigation]);
 
   return {
     photo,
     cameraProblem,
     submittedStatus: isSubmitted && !isCancelled ? proofStatus : null,
+    isCancelled,
     isSaving: proofMutation.isPending,
     capturePhoto,
     confirmDelivery: proofMutation.mutate,

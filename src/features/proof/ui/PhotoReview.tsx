@@ -1,3 +1,4 @@
+import PackageX from 'lucide-react-native/icons/package-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
@@ -7,25 +8,31 @@ import type {Order} from '@/shared/api/generated';
 import {radius, spacing} from '@/shared/theme/tokens';
 import {Button} from '@/shared/ui/Button';
 import {Column} from '@/shared/ui/Column';
+import {Notice} from '@/shared/ui/Notice';
 import {Row} from '@/shared/ui/Row';
 import {ScreenFooter} from '@/shared/ui/Screen';
 
 interface PhotoReviewProps {
   order: Order;
   uri: string;
+  isCancelled: boolean;
   isSaving: boolean;
   onRetake: () => void;
   onConfirm: () => void;
 }
 
-export function PhotoReview({order, uri, isSaving, onRetake, onConfirm}: PhotoReviewProps) {
+export function PhotoReview({order, uri, isCancelled, isSaving, onRetake, onConfirm}: PhotoReviewProps) {
   const {t} = useTranslation();
 
   return (
     <>
       <Column gap="md" isFlexible style={styles.body}>
         <Image accessible aria-label={t('proof.title')} source={{uri}} style={styles.photo} />
-        <CashBanner order={order} field="collectCustomerAmount" tone="positive" />
+        {isCancelled ? (
+          <Notice icon={PackageX} tone="error" title={t('proof.cancelledTitle')} body={t('proof.cancelledBody')} />
+        ) : (
+          <CashBanner order={order} field="collectCustomerAmount" tone="positive" />
+        )}
       </Column>
       <ScreenFooter isTransparent>
         <Row gap="sm">

@@ -15,9 +15,8 @@ import {ProofResult} from './ProofResult';
 export function ProofScreen({route}: ScreenProps<'Proof'>) {
   const {t} = useTranslation();
   const {order} = route.params;
-  const {photo, cameraProblem, submittedStatus, isSaving, capturePhoto, confirmDelivery, closeScreen} = useProofScreen(
-    order.id,
-  );
+  const {photo, cameraProblem, submittedStatus, isCancelled, isSaving, capturePhoto, confirmDelivery, closeScreen} =
+    useProofScreen(order.id);
 
   function renderContent() {
     if (cameraProblem) {
@@ -31,6 +30,7 @@ export function ProofScreen({route}: ScreenProps<'Proof'>) {
         <PhotoReview
           order={order}
           uri={photo.cameraUri}
+          isCancelled={isCancelled}
           isSaving={isSaving}
           onRetake={capturePhoto}
           onConfirm={() => confirmDelivery(photo)}

@@ -270,6 +270,8 @@ export const en = {
     deniedBody: 'You need a photo to confirm a delivery. Allow the camera in Settings to continue.',
     unavailableTitle: "The camera didn't open",
     unavailableBody: "Close other apps that use it and try again. If it still doesn't work, call operations.",
+    cancelledTitle: 'This order was just cancelled',
+    cancelledBody: 'Confirm only if you already handed it over. Operations will review your photo and your balance.',
     uploadingTitle: 'Sending your photo…',
     uploadingBody: "It's saved on this phone, so you don't have to wait here.",
     savedBody: 'The photo is saved on this phone and will be sent by itself.',
