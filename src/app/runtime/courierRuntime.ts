@@ -14,6 +14,10 @@ export type CourierRuntime = Awaited<ReturnType<typeof loadCourierRuntime>>;
 /** Everything that runs outside React for a signed-in courier. */
 export async function loadCourierRuntime(appRuntime: AppRuntime, session: CourierSession) {
   const stores = await loadCourierStores(appRuntime, session);
+  if (!session.isRestored) {
+    // Lets a courier who signs in during a shift go straight to Shift. The scheduler retries a failure.
+    await Promise.allSettled([stores.shiftStore.refreshTodayShift()]);
+  }
 
   function clearSessionData(): void {
     if (session.signal.aborted) {

@@ -136,6 +136,18 @@ describe('forced sign-out', () => {
 
     expect(listTexts()).toContain('Cancelled');
   });
+
+  it('shows that cancellation on Home when the shift has ended too', async () => {
+    const {account} = await launchOnOrder({state: 'picked_up'});
+    account.revokeSession();
+    await waitForPoll();
+    account.cancelOrder();
+    account.endShift();
+
+    await signIn(account);
+
+    expect(listTexts()).toEqual(expect.arrayContaining(['Cancelled', 'You have finished this shift']));
+  });
 });
 
 describe('sign-out', () => {

@@ -17,6 +17,8 @@ export interface CourierSession {
   api: CourierApi;
   /** Aborted when the session ends. */
   signal: AbortSignal;
+  /** False when the courier signed in during this launch. */
+  isRestored: boolean;
 }
 
 interface SessionState {
@@ -48,12 +50,12 @@ export async function loadSessionStore({services, persistence, createApi}: Depen
   const store = createStore<SessionState>(() => ({session: null, endReason: null}));
   let abortRequests: (() => void) | undefined;
 
-  function publishSession(token: string, profile: Profile): void {
+  function publishSession(token: string, profile: Profile, {isRestored}: {isRestored: boolean}): void {
     const abortController = new AbortController();
     const {signal} = abortController;
     const api = createApi({token, signal, onSessionEnd: reason => void endSession(reason)});
     abortRequests = () => abortController.abort();
-    store.setState({session: {token, profile, api, signal}, endReason: null});
+    store.setState({session: {token, profile, api, signal, isRestored}, endReason: null});
   }
 
   async function endSession(endReason: SessionEndReason | null): Promise<void> {
@@ -77,7 +79,7 @@ export async function loadSessionStore({services, persistence, createApi}: Depen
   const storedProfile = await readDocument<Profile>(storage, PROFILE_KEY);
   const storedToken = storedProfile && (await tokenStorage.readToken());
   if (storedToken) {
-    publishSession(storedToken, storedProfile);
+    publishSession(storedToken, storedProfile, {isRestored: true});
   }
 
   return {
@@ -95,7 +97,7 @@ export async function loadSessionStore({services, persistence, createApi}: Depen
       await removeCachedDocuments(storage);
       await tokenStorage.writeToken(token);
       await writeDocument(storage, PROFILE_KEY, profile);
-      publishSession(token, profile);
+      publishSession(token, profile, {isRestored: false});
     },
     refreshProfile: () => replaceProfile(api => api.getProfile()),
     setPreferredNav: preferredNav => replaceProfile(api => api.updateProfile({preferredNav})),

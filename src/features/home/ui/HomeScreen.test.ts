@@ -61,10 +61,22 @@ describe('schedule', () => {
     expect(listTexts()).not.toContain('No shift scheduled today');
   });
 
+  it('retries a failed load by itself', async () => {
+    const environment = createEnvironment({shift: buildShift()});
+    environment.network.failRoute('GET /shifts/today', buildErrorResponse(500, 'internal_error'));
+    await launchApp(environment);
+    environment.network.restoreRoute('GET /shifts/today');
+
+    await advanceTime(11_000);
+
+    expect(getButton('Start shift')).toBeEnabled();
+  });
+
   it('loads the shift on retry after a failure', async () => {
     const environment = createEnvironment({shift: buildShift()});
-    environment.network.failNextRequest('GET /shifts/today', buildErrorResponse(500, 'internal_error'));
+    environment.network.failRoute('GET /shifts/today', buildErrorResponse(500, 'internal_error'));
     await launchApp(environment);
+    environment.network.restoreRoute('GET /shifts/today');
 
     await pressButton('Try again');
 

@@ -120,6 +120,15 @@ describe('code form', () => {
     expect(listTexts()).toContain('On duty');
   });
 
+  it('does not show Home while it learns whether a shift is active', async () => {
+    const {network} = await launchOnCodeForm({shift: buildActiveShift()});
+    network.delayNextResponse('GET /shifts/today', 2_000);
+
+    await enterText('6-digit code', SIGN_IN_CODE);
+
+    expect(listTexts()).toEqual([]);
+  });
+
   it('keeps the token in the token storage and nowhere else', async () => {
     const {services, storedValues, account} = await launchOnCodeForm();
 
