@@ -16,7 +16,7 @@ const currenciesSchema = z
 
 export const configSchema = z.object({
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -1,19 +1,19 @@
 import type {Logger} from 'pino';
 import type {Config} from './config.js';
-import type {Database} from './db/client.js';
+import type {Databases} from './db/client.js';
 import {createSignInLimits} from './features/auth/limits.js';
 import {createSessionLoader} from './features/auth/session-loader.js';
+import {createPingWriter} from './features/locations/ping-writer.js';
 import {createPollLoader} from './features/offers/poll-loader.js';
 import type {MediaGateway} from './gateways/media.js';
 import type {PushGateway} from './gateways/push.js';
 import type {SmsGateway} from './gateways/sms.js';
 import type {Clock} from './lib/time.js';
 
-export interface Dependencies {
+export interface Dependencies extends Databases {
   config: Config;
   logger: Logger;
   clock: Clock;
-  db: Database;
   sms: SmsGateway;
   push: PushGateway;
   media: MediaGateway;
@@ -23,11 +23,12 @@ export interface Dependencies {
 export type Context = ReturnType<typeof createContext>;
 
 export function createContext(dependencies: Dependencies) {
-  const {db, clock} = dependencies;
+  const {db, pollDb, clock} = dependencies;
   return {
     ...dependencies,
-    sessionLoader: createSessionLoader(db, clock),
-    pollLoader: createPollLoader(db, clock),
+    sessionLoader: createSessionLoader(pollDb, clock),
+    pollLoader: createPollLoader(pollDb, clock),
+    pingWriter: createPingWriter(db),
     signInLimits: createSignInLimits(db),
   };
 }

@@ -2,11 +2,24 @@ import {sql, type SQL} from 'drizzle-orm';
 import type {PgColumn} from 'drizzle-orm/pg-core';
 import DataLoader from 'dataloader';
 
-/** Combines the lookups of all requests in one event-loop iteration into one call. Nothing is cached. */
-export function createBatchLoader<Value>(
-  loadBatch: (keys: readonly string[]) => Promise<Value[]>,
-): DataLoader<string, Value> {
-  return new DataLoader(loadBatch, {cache: false, batchScheduleFn: dispatch => setImmediate(dispatch)});
+/**
+ * Combines the keys of concurrent requests into one call. One batch runs at a time while the next one fills, so a
+ * loader needs one connection, and more load makes its batches larger. Nothing is cached.
+ */
+export function createBatchLoader<Key, Value>(
+  loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
+): DataLoader<Key, Value> {
+  let runningBatch = Promise.resolve<Value[]>([]);
+  return new DataLoader(
+    keys => {
+      runningBatch = loadBatch(keys);
+      return runningBatch;
+    },
+    {
+      cache: false,
+      batchScheduleFn: dispatch => void Promise.allSettled([runningBatch]).then(() => setImmediate(dispatch)),
+    },
+  );
 }
 
 /** Unlike an IN list, this gives a prepared statement the same text for any number of values. */

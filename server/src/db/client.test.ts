@@ -1,9 +1,14 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, onTestFinished} from 'vitest';
 import {anonymous, createClient, expectError} from '../../test/client.js';
 import {createCourierOnShift, createOrder} from '../../test/fixtures.js';
 import {startDatabaseOutage} from '../../test/outage.js';
 import {server, startSecondServer} from '../../test/server.js';
 import {connectSocket} from '../../test/sockets.js';
+
+// Two connections are reserved for polls, and the Socket.IO adapter holds a third.
+function startServerWithOneFreeConnection() {
+  return startSecondServer({config: {...server.context.config, DATABASE_POOL_SIZE: 4}});
+}
 
 async function interruptDatabase() {
   const outage = await startDatabaseOutage();
@@ -22,10 +27,22 @@ describe('GET /health', () => {
   });
 });
 
+describe('a poll', () => {
+  it('is served while every connection for other requests is in use', async () => {
+    const {context, url} = await startServerWithOneFreeConnection();
+    const {token, shiftId} = await createCourierOnShift();
+    const client = await context.db.$client.connect();
+    onTestFinished(() => client.release());
+
+    const poll = await createClient(token, url).getBody('/offers');
+
+    expect(poll.shift.id).toBe(shiftId);
+  });
+});
+
 describe('after PostgreSQL has dropped every connection', () => {
   it('the pool replaces the clients that their owners never release', async () => {
-    const {context, url} = await startSecondServer({config: {...server.context.config, DATABASE_POOL_SIZE: 2}});
-    // The Socket.IO adapter holds the other client.
+    const {context, url} = await startServerWithOneFreeConnection();
     await context.db.$client.connect();
 
     await interruptDatabase();

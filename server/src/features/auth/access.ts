@@ -17,7 +17,7 @@ export const courierAccess: Access<{courierId: string}> = {
   ...publicAccess,
   securityScheme: 'sessionToken',
   errors: ['unauthenticated', 'account_suspended'],
-  authenticate: async (context, request) => ({courierId: await authenticateCourier(context, getBearerToken(request))}),
+  authenticate: (context, request) => authenticateCourier(context, getBearerToken(request)),
 };
 
 export const adminAccess: Access<object> = {

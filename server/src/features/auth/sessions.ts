@@ -12,14 +12,19 @@ import {socketAuthSchema} from './schemas.js';
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
 const TOKEN_BYTES = 32;
 
-/** Returns the ID of the courier whose session has `token`. */
-export async function authenticateCourier({sessionLoader}: Context, token: string): Promise<string> {
+interface AuthenticatedCourier {
+  courierId: string;
+  pushToken: string | null;
+}
+
+/** Returns the courier whose session has `token`. */
+export async function authenticateCourier({sessionLoader}: Context, token: string): Promise<AuthenticatedCourier> {
   const session = await sessionLoader.load(hashSha256(token));
   if (!session) {
     throw new ApiError('unauthenticated', 'The session token is unknown, revoked or expired');
   }
   assertNotSuspended(session);
-  return session.courierId;
+  return session;
 }
 
 /** Checks the `auth` object of a socket handshake, stores its push token and returns the courier's ID. */
@@ -28,8 +33,11 @@ export async function authenticateSocket(context: Context, auth: unknown): Promi
   if (!tokens) {
     throw new ApiError('unauthenticated', 'auth must have a sessionToken and a pushToken');
   }
-  const courierId = await authenticateCourier(context, tokens.sessionToken);
-  await updateCourierRow(context.db, courierId, {pushToken: tokens.pushToken});
+  const {courierId, pushToken} = await authenticateCourier(context, tokens.sessionToken);
+  // Every app reconnects after a restart, and a commit for each would occupy the whole connection pool.
+  if (pushToken !== tokens.pushToken) {
+    await updateCourierRow(context.db, courierId, {pushToken: tokens.pushToken});
+  }
   return courierId;
 }
 

@@ -24,18 +24,20 @@ export function getStatement({db, config}: Context, courierId: string, period: P
 
 // An order that was delivered, or cancelled after pickup, has exactly one automatic store_paid entry.
 function listStatementOrders(tx: Queryable, entryFilter: SQL | undefined): Promise<StatementOrder[]> {
+  // The limit makes this one index lookup per entry. For a long ledger, a plain join can scan every order.
+  const order = tx.select().from(orders).where(eq(orders.id, ledgerEntries.orderId)).limit(1).as('entry_order');
   return tx
     .select({
-      id: orders.id,
-      state: orders.state,
-      storeName: orders.storeName,
+      id: order.id,
+      state: order.state,
+      storeName: order.storeName,
       occurredAt: ledgerEntries.occurredAt,
-      fee: sql<number>`case when ${orders.state} = 'delivered' then ${orders.fee} else 0 end`,
-      currency: orders.currency,
-      hasProof: isNotNull(orders.proofPhotoKey).mapWith(Boolean),
+      fee: sql<number>`case when ${order.state} = 'delivered' then ${order.fee} else 0 end`,
+      currency: order.currency,
+      hasProof: isNotNull(order.proofPhotoKey).mapWith(Boolean),
     })
     .from(ledgerEntries)
-    .innerJoin(orders, eq(orders.id, ledgerEntries.orderId))
+    .crossJoinLateral(order)
     .where(and(entryFilter, eq(ledgerEntries.kind, 'store_paid'), not(ledgerEntries.isManual)))
     .orderBy(...NEWEST_FIRST);
 }

@@ -2,7 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {buildPing} from '../../../test/bodies.js';
 import {admin} from '../../../test/client.js';
 import {clock, getTimestamp, START_TIME} from '../../../test/clock.js';
-import {createCourierOnShift, createScheduledCourier} from '../../../test/fixtures.js';
+import {createCourierOnShift, createCouriersInOneZone, createScheduledCourier} from '../../../test/fixtures.js';
 import {endShift} from '../../../test/requests.js';
 import {queryRows, server} from '../../../test/server.js';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../lib/time.js';
@@ -35,6 +35,15 @@ describe('POST /pings', () => {
     await sendPings(courier, [START_TIME, START_TIME]);
 
     expect(await listStoredTimes(courier)).toEqual([START_TIME]);
+  });
+
+  it('stores the concurrent pings of several couriers, each for its own courier', async () => {
+    const couriers = await createCouriersInOneZone(5);
+    const times = couriers.map((_courier, index) => [getTimestamp(index * SECOND_MS)]);
+
+    await Promise.all(couriers.map((courier, index) => sendPings(courier, times[index])));
+
+    expect(await Promise.all(couriers.map(listStoredTimes))).toEqual(times);
   });
 
   it("keeps only the pings between an ended shift's actual start and end", async () => {

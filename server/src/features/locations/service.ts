@@ -11,7 +11,7 @@ const PING_RETENTION_MS = 90 * DAY_MS;
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
 export async function recordPings(
-  {db, clock}: Context,
+  {db, clock, pingWriter}: Context,
   courierId: string,
   {shiftId, pings}: PingsRequest,
 ): Promise<void> {
@@ -21,7 +21,7 @@ export async function recordPings(
     .filter(({occurredAt}) => actualStart && occurredAt >= actualStart && occurredAt <= latestTime)
     .map(ping => ({...ping, courierId, shiftId}));
   if (rows.length > 0) {
-    await db.insert(locationPings).values(rows).onConflictDoNothing();
+    await pingWriter.write(rows);
   }
 }
 

@@ -8,6 +8,7 @@ import {
   orders,
   shifts,
 } from '../../db/schema/index.js';
+import {existsForRow} from '../../db/subqueries.js';
 import {hasCurrentOrder, isShiftOverdue} from '../shifts/conditions.js';
 
 /** The courier may be offered the order during the shift. For a query over orders, couriers and shifts. */
@@ -29,14 +30,12 @@ export function isCourierEligible(now: Date | Placeholder): SQL {
  * courier starts a break. The stored response alone is therefore not enough.
  */
 export function isOfferOpen(now: Date | Placeholder): SQL {
-  return sql`(
-    ${isOfferPending}
-    and ${offers.expiresAt} > ${now}
-    and exists (
-      select from ${orders}, ${couriers}, ${shifts}
-      where ${orders.id} = ${offers.orderId} and ${couriers.id} = ${offers.courierId} and ${isCourierEligible(now)}
-    )
-  )`;
+  // The limit makes this a lookup by ID. PostgreSQL could otherwise scan the unassigned orders for each offer.
+  const offeredOrder = sql`(select * from ${orders} where ${orders.id} = ${offers.orderId} limit 1) as ${orders}`;
+  const isStillEligible = existsForRow(sql`
+    select from ${offeredOrder}, ${couriers}, ${shifts}
+    where ${couriers.id} = ${offers.courierId} and ${isCourierEligible(now)}`);
+  return sql`(${isOfferPending} and ${offers.expiresAt} > ${now} and ${isStillEligible})`;
 }
 
 /** The offer is no longer open, but is still stored as pending. */

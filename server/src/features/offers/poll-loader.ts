@@ -11,6 +11,7 @@ import {
   shifts,
   zones,
 } from '../../db/schema/index.js';
+import {existsForRow} from '../../db/subqueries.js';
 import {getDistanceKm, type Position} from '../../lib/geo.js';
 import type {Clock} from '../../lib/time.js';
 import {isShiftOverdue} from '../shifts/conditions.js';
@@ -24,23 +25,34 @@ export function createPollLoader(db: Database, clock: Clock) {
   const statusQuery = prepareStatusQuery(db);
   const offerQuery = prepareOfferQuery(db);
 
-  return createBatchLoader(async (courierIds): Promise<OfferPoll[]> => {
+  return createBatchLoader(async (courierIds: readonly string[]): Promise<OfferPoll[]> => {
     const now = clock.now();
     const statusRows = await statusQuery.execute({courierIds, now});
     const statusByCourier = new Map(statusRows.map(row => [row.courierId, row]));
 
     const idsWithOffers = statusRows.filter(row => row.hasPendingOffer).map(row => row.courierId);
     const offerRows = idsWithOffers.length > 0 ? await offerQuery.execute({courierIds: idsWithOffers, now}) : [];
+    const offersByCourier = new Map<string, Offer[]>(idsWithOffers.map(courierId => [courierId, []]));
+    for (const row of offerRows) {
+      offersByCourier.get(row.courierId)?.push(toOffer(row));
+    }
 
     return courierIds.map(courierId => ({
       ...(statusByCourier.get(courierId) ?? OFF_SHIFT_STATUS),
       serverTime: now,
-      offers: offerRows.filter(row => row.courierId === courierId).map(toOffer),
+      offers: offersByCourier.get(courierId) ?? [],
     }));
   });
 }
 
 function prepareStatusQuery(db: Database) {
+  // The limit makes this one index lookup per courier. A plain join can scan every order in progress for each.
+  const currentOrder = db
+    .select({id: orders.id, state: orders.state})
+    .from(orders)
+    .where(and(eq(orders.courierId, shifts.courierId), isOrderInProgress))
+    .limit(1)
+    .as('current_order');
   const latestAlert = db
     .select({id: emergencyAlerts.id, acknowledgedAt: emergencyAlerts.acknowledgedAt})
     .from(emergencyAlerts)
@@ -49,18 +61,18 @@ function prepareStatusQuery(db: Database) {
     .limit(1)
     .as('latest_alert');
   const isCourierOffer = eq(offers.courierId, shifts.courierId);
-  const continuesRunning = or(not(isShiftOverdue(sql.placeholder('now'))), isNotNull(orders.id));
+  const continuesRunning = or(not(isShiftOverdue(sql.placeholder('now'))), isNotNull(currentOrder.id));
 
   return db
     .select({
       courierId: shifts.courierId,
       shift: {id: shifts.id, state: shifts.state},
-      currentOrder: {id: orders.id, state: orders.state},
+      currentOrder: {id: currentOrder.id, state: currentOrder.state},
       latestEmergencyAlert: {id: latestAlert.id, acknowledgedAt: latestAlert.acknowledgedAt},
-      hasPendingOffer: sql<boolean>`exists (select from ${offers} where ${isCourierOffer} and ${isOfferPending})`,
+      hasPendingOffer: existsForRow(sql`select from ${offers} where ${isCourierOffer} and ${isOfferPending}`),
     })
     .from(shifts)
-    .leftJoin(orders, and(eq(orders.courierId, shifts.courierId), isOrderInProgress))
+    .leftJoinLateral(currentOrder, sql`true`)
     .leftJoinLateral(latestAlert, sql`true`)
     .where(and(matchAny(shifts.courierId, 'courierIds'), isShiftRunning, continuesRunning))
     .prepare('select_poll_status');

@@ -9,6 +9,9 @@ const MAX_LONG_EDGE_PX = 1280;
 // Small enough that even pure noise encodes to less than 10 KB.
 const THUMBNAIL_EDGE_PX = 144;
 
+// Each upload is decoded once, so libvips's cache of operations would only hold memory.
+sharp.cache(false);
+
 export type Photo = Record<PhotoSize, Buffer>;
 
 /** Decodes an upload, and encodes it upright and without metadata in both sizes. */

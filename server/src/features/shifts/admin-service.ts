@@ -1,4 +1,4 @@
-import {and, eq, gt, lt, ne, or} from 'drizzle-orm';
+import {and, eq, gt, inArray, lt, ne, or} from 'drizzle-orm';
 import type {Context} from '../../context.js';
 import type {Queryable} from '../../db/client.js';
 import {createOnce, deleteCreationRequest} from '../../db/idempotency.js';
@@ -26,8 +26,12 @@ export async function createShift(context: Context, request: NewShift): Promise<
 }
 
 export async function listShifts(context: Context, {courierId, ...page}: ShiftListQuery): Promise<Page<ShiftListItem>> {
-  await applyAllShiftDeadlines(context);
-  return selectPage(context.db, shifts, page, courierId ? eq(shifts.courierId, courierId) : undefined);
+  const filter = courierId ? eq(shifts.courierId, courierId) : undefined;
+  const {items} = await selectPage(context.db, shifts, page, filter);
+  const shiftIds = items.map(shift => shift.id);
+  // Only this page's deadlines are applied, so the cost does not grow with the fleet.
+  await applyAllShiftDeadlines(context, inArray(shifts.id, shiftIds));
+  return selectPage(context.db, shifts, page, filter);
 }
 
 export async function updateShift(context: Context, shiftId: string, update: ShiftUpdate): Promise<Shift> {

@@ -1,10 +1,10 @@
 import {sql, type Placeholder, type SQL} from 'drizzle-orm';
 import {couriers, isOrderInProgress, isShiftRunning, isShiftScheduled, orders, shifts} from '../../db/schema/index.js';
+import {existsForRow} from '../../db/subqueries.js';
 
 /** The shift's courier has a current order. */
-export const hasCurrentOrder = sql`exists (
-  select from ${orders} where ${orders.courierId} = ${shifts.courierId} and ${isOrderInProgress}
-)`;
+export const hasCurrentOrder = existsForRow(sql`
+  select from ${orders} where ${orders.courierId} = ${shifts.courierId} and ${isOrderInProgress}`);
 
 export function isShiftMissed(now: Date): SQL {
   return sql`(${isShiftScheduled} and ${shifts.plannedEnd} <= ${now})`;

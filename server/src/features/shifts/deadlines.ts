@@ -32,10 +32,12 @@ export async function applyShiftDeadlines(scope: CourierScope): Promise<void> {
   }
 }
 
-export async function applyAllShiftDeadlines(context: Context): Promise<void> {
+/** Applies the passed deadlines of all couriers, or of those whose due shift matches `shiftFilter`. */
+export async function applyAllShiftDeadlines(context: Context, shiftFilter?: SQL): Promise<void> {
   const {db, clock} = context;
   const now = clock.now();
-  const dueShifts = await selectShifts(db, isShiftMissed(now)).unionAll(selectShifts(db, mustShiftEnd(now)));
+  const missedShifts = selectShifts(db, and(shiftFilter, isShiftMissed(now)));
+  const dueShifts = await missedShifts.unionAll(selectShifts(db, and(shiftFilter, mustShiftEnd(now))));
   for (const {shift} of dueShifts) {
     await withCourierLock(context, shift.courierId, applyShiftDeadlines);
   }
