@@ -33,7 +33,7 @@ export async function startSecondServer(overrides: Partial<ServerDependencies> =
 }
 
 export async function runQueuedJobs({context} = server) {
-  await runOnce(createWorkerOptions(context));
+  await runOnce(createWorkerOptions(context, context.db.$client));
 }
 
 export async function deleteQueuedJobs() {

@@ -1,4 +1,5 @@
 import {runOnce} from 'graphile-worker';
+import pg from 'pg';
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {clock} from '../../test/clock.js';
 import {
@@ -14,7 +15,7 @@ import {collectManagementEvents, deleteQueuedJobs, queryRows, server} from '../.
 import {MINUTE_MS} from '../lib/time.js';
 import {startJobs} from './index.js';
 import {unlockAbandonedJobs} from './recovery.js';
-import {createWorkerOptions} from './worker.js';
+import {createWorkerOptions, startWorker} from './worker.js';
 
 beforeEach(deleteQueuedJobs);
 
@@ -23,7 +24,7 @@ describe('the job queue', () => {
     const alert = await createAlert(await createCourierWithOrder('picked_up'));
     server.management.messages.length = 0;
 
-    await runOnce({...createWorkerOptions(server.context), concurrency: 1});
+    await runOnce({...createWorkerOptions(server.context, server.context.db.$client), concurrency: 1});
 
     expect(server.management.messages.at(-1)).toMatchObject({data: {id: alert.id}});
   });
@@ -40,6 +41,16 @@ describe('the job queue', () => {
     await unlockAbandonedJobs(server.context);
 
     expect(await collectManagementEvents('emergency.raised', alert.id)).toHaveLength(expectedCount);
+  });
+});
+
+describe('a stopped worker', () => {
+  it('still handles the error of a connection that PostgreSQL terminates while it closes', async () => {
+    const endPool = vi.spyOn(pg.Pool.prototype, 'end');
+    await startWorker(server.context).stop();
+    const [pool] = endPool.mock.contexts;
+
+    expect(() => pool.emit('error', new Error('Connection terminated'))).not.toThrow();
   });
 });
 

@@ -1,6 +1,8 @@
 import {Logger as WorkerLogger, run, type Runner, type RunnerOptions, type TaskList} from 'graphile-worker';
+import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 import type {Context} from '../context.js';
+import {createPool} from '../db/client.js';
 import {deleteExpiredCodes} from '../features/auth/codes.js';
 import {sendEscalationSms} from '../features/emergencies/escalation.js';
 import {deleteExpiredPings} from '../features/locations/service.js';
@@ -17,11 +19,14 @@ const CRONTAB = `
 
 /** graphile-worker stops when it cannot store a job's result, as during a PostgreSQL restart, so this restarts it. */
 export function startWorker(context: Context): Stoppable {
+  // A separate pool, so that an emergency never waits for a connection behind HTTP requests. A pool that
+  // graphile-worker creates loses its error listener when the worker stops, and a late error then ends the process.
+  const pool = createPool(context.config.DATABASE_URL, JOB_CONCURRENCY, context.logger);
   let runner: Runner | undefined;
 
   async function ensureRunner(): Promise<void> {
     if (!runner) {
-      runner = await run(createWorkerOptions(context));
+      runner = await run(createWorkerOptions(context, pool));
       runner.events.once('stop', () => {
         runner = undefined;
       });
@@ -35,15 +40,14 @@ export function startWorker(context: Context): Stoppable {
     async stop() {
       await supervisor.stop();
       await runner?.stop();
+      await pool.end();
     },
   };
 }
 
-export function createWorkerOptions(context: Context): RunnerOptions {
+export function createWorkerOptions(context: Context, pgPool: Pool): RunnerOptions {
   return {
-    // The worker has its own pool, so that an emergency never waits for a connection behind HTTP requests.
-    connectionString: context.config.DATABASE_URL,
-    maxPoolSize: JOB_CONCURRENCY,
+    pgPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
