@@ -7,6 +7,8 @@ import type {Config} from '../config.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 // One connection for the session loader and one for the poll loader.
 const POLL_POOL_SIZE = 2;
+// A loader runs one batch at a time, so a connection that stops responding would block every courier.
+const POLL_QUERY_TIMEOUT_MS = 10_000;
 
 // Compiling a query takes longer than running any of this server's queries.
 const DEFAULT_SETTINGS = 'set jit = off';
@@ -25,19 +27,21 @@ export interface Databases {
 }
 
 export async function connectDatabases(config: Config, logger: Logger): Promise<Databases> {
-  const {DATABASE_URL, DATABASE_POOL_SIZE} = config;
-  const db = createDatabase(createPool(DATABASE_URL, DATABASE_POOL_SIZE - POLL_POOL_SIZE, logger));
-  const pollDb = createDatabase(createPool(DATABASE_URL, POLL_POOL_SIZE, logger, POLL_SETTINGS));
-  await db.$client.query('select 1').catch((error: unknown) => throwConnectionError(DATABASE_URL, error));
+  const connectionString = config.DATABASE_URL;
+  const poolConfig = {connectionString, max: config.DATABASE_POOL_SIZE - POLL_POOL_SIZE};
+  const pollPoolConfig = {connectionString, max: POLL_POOL_SIZE, query_timeout: POLL_QUERY_TIMEOUT_MS};
+  const db = createDatabase(createPool(poolConfig, logger));
+  const pollDb = createDatabase(createPool(pollPoolConfig, logger, POLL_SETTINGS));
+
+  await db.$client.query('select 1').catch((error: unknown) => throwConnectionError(connectionString, error));
   return {db, pollDb};
 }
 
 /** The pool logs a lost connection, which would otherwise end the process. */
-export function createPool(databaseUrl: string, size: number, logger: Logger, settings = DEFAULT_SETTINGS): pg.Pool {
+export function createPool(poolConfig: pg.PoolConfig, logger: Logger, settings = DEFAULT_SETTINGS): pg.Pool {
   const logError = (error: Error) => logger.warn({error}, 'PostgreSQL connection lost');
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: size,
+    ...poolConfig,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     // The pool calls this once for each new connection, before its first use.

@@ -21,7 +21,7 @@ const CRONTAB = `
 export function startWorker(context: Context): Stoppable {
   // A separate pool, so that an emergency never waits for a connection behind HTTP requests. A pool that
   // graphile-worker creates loses its error listener when the worker stops, and a late error then ends the process.
-  const pool = createPool(context.config.DATABASE_URL, JOB_CONCURRENCY, context.logger);
+  const pool = createPool({connectionString: context.config.DATABASE_URL, max: JOB_CONCURRENCY}, context.logger);
   let runner: Runner | undefined;
 
   async function ensureRunner(): Promise<void> {
