@@ -1,6 +1,7 @@
 import {runOnce} from 'graphile-worker';
 import pg from 'pg';
 import {beforeEach, describe, expect, it, vi} from 'vitest';
+import {repeatConcurrently} from '../../test/client.js';
 import {clock} from '../../test/clock.js';
 import {
   createAlert,
@@ -18,6 +19,19 @@ import {unlockAbandonedJobs} from './recovery.js';
 import {createWorkerOptions, startWorker} from './worker.js';
 
 beforeEach(deleteQueuedJobs);
+
+/** Waits until `jobCount` jobs are running, and returns the function that finishes each. */
+async function startBlockedJobs(jobCount: number) {
+  const courier = await createCourierOnShift();
+  const jobResolvers: (() => void)[] = [];
+  const blockedSend = vi
+    .spyOn(server.context.push, 'sendToManagement')
+    .mockImplementation(() => new Promise(resolve => jobResolvers.push(resolve)));
+  await repeatConcurrently(jobCount, () => createAlert(courier));
+  await expect.poll(() => jobResolvers).toHaveLength(jobCount);
+  blockedSend.mockRestore();
+  return jobResolvers;
+}
 
 describe('the job queue', () => {
   it('sends an emergency before older messages', async () => {
@@ -69,17 +83,17 @@ describe('startJobs', () => {
     await expect.poll(() => listOffers(courier)).toMatchObject([{orderId: order.id}]);
   });
 
-  it('keeps sending messages after PostgreSQL went down in the middle of a job', async () => {
+  it.each([1, 5])('keeps sending messages after PostgreSQL went down in the middle of %i jobs', async jobCount => {
+    // graphile-worker prints a failed worker's error to the console.
+    vi.spyOn(console, 'trace').mockReturnValue();
     const courier = await createCourierOnShift();
-    let finishJob;
-    vi.spyOn(server.context.push, 'sendToManagement').mockImplementationOnce(
-      () => new Promise(resolve => (finishJob = resolve)),
-    );
-    await createAlert(courier);
-    await expect.poll(() => finishJob).toBeDefined();
+    const jobResolvers = await startBlockedJobs(jobCount);
     const outage = await startDatabaseOutage();
-    finishJob();
-    await expect.poll(() => server.logLines.join('')).toContain('Runner stopping');
+    for (const finishJob of jobResolvers) {
+      server.logLines.length = 0;
+      finishJob();
+      await expect.poll(() => server.logLines.join('')).toContain('Failed to complete jobs');
+    }
     await outage.end();
 
     const alert = await createAlert(courier);

@@ -23,10 +23,19 @@ export function startWorker(context: Context): Stoppable {
   // graphile-worker creates loses its error listener when the worker stops, and a late error then ends the process.
   const pool = createPool({connectionString: context.config.DATABASE_URL, max: JOB_CONCURRENCY}, context.logger);
   let runner: Runner | undefined;
+  let hasFatalError = false;
 
   async function ensureRunner(): Promise<void> {
+    // After several such failures, the runner's own shutdown never completes and it emits no stop event.
+    if (hasFatalError) {
+      hasFatalError = false;
+      await runner?.stop();
+    }
     if (!runner) {
       runner = await run(createWorkerOptions(context, pool));
+      runner.events.once('pool:fatalError', () => {
+        hasFatalError = true;
+      });
       runner.events.once('stop', () => {
         runner = undefined;
       });
