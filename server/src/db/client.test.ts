@@ -2,6 +2,7 @@ import {describe, expect, it, onTestFinished} from 'vitest';
 import {anonymous, createClient, expectError} from '../../test/client.js';
 import {createCourierOnShift, createOrder} from '../../test/fixtures.js';
 import {startDatabaseOutage} from '../../test/outage.js';
+import {endShift} from '../../test/requests.js';
 import {server, startSecondServer} from '../../test/server.js';
 import {connectSocket} from '../../test/sockets.js';
 
@@ -60,5 +61,19 @@ describe('after PostgreSQL has dropped every connection', () => {
     await expect
       .poll(() => createOrder(courier.zoneId).then(() => messages), {interval: 200})
       .toContainEqual({type: 'offers_changed'});
+  });
+});
+
+describe('a transaction that its process has abandoned', () => {
+  it('releases its lock on the courier', async () => {
+    const courier = await createCourierOnShift();
+    const client = await server.context.db.$client.connect();
+    onTestFinished(() => client.release(true));
+    await client.query('begin');
+    await client.query('select from couriers where id = $1 for no key update', [courier.id]);
+
+    const response = await endShift(courier);
+
+    expect(response.body.state).toBe('ended');
   });
 });
