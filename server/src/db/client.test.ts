@@ -1,9 +1,10 @@
 import {describe, expect, it, onTestFinished} from 'vitest';
+import {getDatabaseName} from '../../dev/databases.js';
 import {anonymous, createClient, expectError} from '../../test/client.js';
-import {createCourierOnShift, createOrder} from '../../test/fixtures.js';
+import {createCourier, createCourierOnShift, createOrder, createShift} from '../../test/fixtures.js';
 import {startDatabaseOutage} from '../../test/outage.js';
 import {endShift} from '../../test/requests.js';
-import {server, startSecondServer} from '../../test/server.js';
+import {queryRows, server, startSecondServer} from '../../test/server.js';
 import {connectSocket} from '../../test/sockets.js';
 
 // Two connections are reserved for polls, and the Socket.IO adapter holds a third.
@@ -75,5 +76,18 @@ describe('a transaction that its process has abandoned', () => {
     const response = await endShift(courier);
 
     expect(response.body.state).toBe('ended');
+  });
+});
+
+describe('a database whose time zone is not UTC', () => {
+  it('returns a time at which the offset of that zone had seconds', async () => {
+    const databaseName = getDatabaseName(server.context.config.DATABASE_URL);
+    await queryRows(`alter database ${databaseName} set timezone = 'Asia/Baghdad'`);
+    await interruptDatabase();
+    const plannedStart = '1900-01-01T00:00:00.000Z';
+
+    const shift = await createShift(await createCourier(), {plannedStart});
+
+    expect(shift.plannedStart).toBe(plannedStart);
   });
 });
