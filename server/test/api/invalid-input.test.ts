@@ -116,6 +116,8 @@ describe('an invalid request gets 400 for', () => {
       () => admin.post('/admin/shifts', buildShift(courier, {plannedStart: '0000-01-01T00:00:00Z'})),
       'plannedStart',
     ],
+    ['a new courier with a status', () => admin.post('/admin/couriers', buildCourier({status: 'suspended'})), 'status'],
+    ['a ledger entry with an unknown field', () => postLedgerEntry(courier, {order_id: courier.orderId}), 'order_id'],
     ['an empty update', () => updateCourier(courier, {}), 'at least one field'],
     ['an update of an unknown field', () => updateCourier(courier, {state: 'suspended'}), 'state'],
   ])('%s', async (_description, sendRequest, cause) => {

@@ -43,8 +43,9 @@ export const courierDetailSchema = courierSchema
   })
   .meta({id: 'CourierDetail'});
 
+// Strict, because ignoring a status of suspended would create an active courier.
 export const newCourierSchema = z
-  .object({id: idSchema, fullName: nameSchema, phone: phoneInputSchema, vehicle: vehicleSchema})
+  .strictObject({id: idSchema, fullName: nameSchema, phone: phoneInputSchema, vehicle: vehicleSchema})
   .meta({id: 'NewCourier'});
 
 export const courierUpdateSchema = createUpdateSchema(

@@ -74,8 +74,9 @@ export const ledgerEntrySchema = manualEntrySchema
   .extend({courierId: idSchema, orderId: idSchema.nullable(), isManual: z.boolean()})
   .meta({id: 'LedgerEntry'});
 
+// Strict, because an entry that is stored without a misspelled field can never be changed.
 export const newLedgerEntrySchema = z
-  .object({
+  .strictObject({
     id: idSchema,
     kind: ledgerEntryKindSchema,
     amount: z.int32().refine(amount => amount !== 0, 'must not be 0'),
