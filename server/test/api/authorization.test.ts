@@ -108,6 +108,10 @@ describe("another courier's data", () => {
     expect(await caller.getBody('/shifts/today')).toMatchObject({shift: {id: caller.shiftId, earnings: []}});
   });
 
+  it('is absent from the balance that the back office sees', async () => {
+    expect(await admin.getBody(`/admin/couriers/${caller.id}`)).toMatchObject({balances: []});
+  });
+
   it('is absent from the statement', async () => {
     expect(await getStatement(caller)).toEqual({totals: [], orders: [], manualEntries: []});
   });

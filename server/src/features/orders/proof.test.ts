@@ -58,6 +58,17 @@ describe('POST /orders/:id/proof', () => {
     });
   });
 
+  it.each([
+    ['before the previous step', -HOUR_MS],
+    ['in the future', HOUR_MS],
+  ])('does not date a delivery %s', async (_description, offsetMs) => {
+    const courier = await createCourierWithOrder('heading_to_customer');
+
+    const response = await uploadProof(courier, {occurredAt: getTimestamp(offsetMs)});
+
+    expect(response.body.deliveredAt).toBe(getTimestamp());
+  });
+
   it('leaves one photo key and three ledger entries after ten concurrent uploads', async () => {
     const courier = await createCourierWithOrder('heading_to_customer');
     // Each upload reads a different time, and so would store its photo under a different key.
