@@ -1,6 +1,7 @@
-import {runOnce} from 'graphile-worker';
 import pg from 'pg';
+import {parseCrontab, runOnce} from 'graphile-worker';
 import {beforeEach, describe, expect, it, vi} from 'vitest';
+import {buildPing} from '../../test/bodies.js';
 import {repeatConcurrently} from '../../test/client.js';
 import {clock} from '../../test/clock.js';
 import {
@@ -9,13 +10,13 @@ import {
   createCourierWithOrder,
   createOrder,
   createScheduledCourier,
+  createZone,
 } from '../../test/fixtures.js';
 import {startDatabaseOutage} from '../../test/outage.js';
 import {listOffers, startShift} from '../../test/requests.js';
-import {collectManagementEvents, deleteQueuedJobs, queryRows, server} from '../../test/server.js';
-import {MINUTE_MS} from '../lib/time.js';
+import {collectManagementEvents, deleteQueuedJobs, queryRows, runQueuedJobs, server} from '../../test/server.js';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../lib/time.js';
 import {startJobs} from './index.js';
-import {unlockAbandonedJobs} from './recovery.js';
 import {createWorkerOptions, startWorker} from './worker.js';
 
 beforeEach(deleteQueuedJobs);
@@ -31,6 +32,18 @@ async function startBlockedJobs(jobCount: number) {
   await expect.poll(() => jobResolvers).toHaveLength(jobCount);
   blockedSend.mockRestore();
   return jobResolvers;
+}
+
+function runPeriodicTasks() {
+  return startJobs(server.context).stop();
+}
+
+async function runCronTasks() {
+  const {crontab = ''} = createWorkerOptions(server.context, server.context.db.$client);
+  for (const {task} of parseCrontab(crontab)) {
+    await queryRows('select from graphile_worker.add_job($1)', [task]);
+  }
+  await runQueuedJobs();
 }
 
 describe('the job queue', () => {
@@ -52,9 +65,48 @@ describe('the job queue', () => {
       lockAge,
     ]);
 
-    await unlockAbandonedJobs(server.context);
+    await runPeriodicTasks();
 
     expect(await collectManagementEvents('emergency.raised', alert.id)).toHaveLength(expectedCount);
+  });
+
+  it('retries an emergency before its backoff ends', async () => {
+    const alert = await createAlert(await createCourierOnShift());
+    await queryRows(`update graphile_worker._private_jobs set run_at = now() + interval '1 hour'`);
+
+    await runPeriodicTasks();
+
+    expect(await collectManagementEvents('emergency.raised', alert.id)).toHaveLength(1);
+  });
+});
+
+describe('the scheduled tasks', () => {
+  it('report an unassigned order', async () => {
+    const order = await createOrder((await createZone()).id);
+    clock.advance(5 * MINUTE_MS);
+
+    await runPeriodicTasks();
+
+    expect(await collectManagementEvents('order.review_required', order.id)).toHaveLength(1);
+  });
+
+  it('store an unstarted shift as missed', async () => {
+    const {shiftId} = await createScheduledCourier();
+    clock.advance(8 * HOUR_MS);
+
+    await runCronTasks();
+
+    expect(await queryRows('select state from shifts where id = $1', [shiftId])).toEqual([{state: 'missed'}]);
+  });
+
+  it('delete expired pings', async () => {
+    const {post, shiftId} = await createCourierOnShift();
+    await post('/pings', {shiftId, pings: [buildPing()]}).expect(204);
+    clock.advance(91 * DAY_MS);
+
+    await runCronTasks();
+
+    expect(await queryRows('select from location_pings where shift_id = $1', [shiftId])).toEqual([]);
   });
 });
 
