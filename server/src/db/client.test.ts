@@ -1,3 +1,4 @@
+import pg from 'pg';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {getDatabaseName} from '../../dev/databases.js';
 import {anonymous, createClient, expectError} from '../../test/client.js';
@@ -6,6 +7,7 @@ import {startDatabaseOutage} from '../../test/outage.js';
 import {endShift} from '../../test/requests.js';
 import {queryRows, server, startSecondServer} from '../../test/server.js';
 import {connectSocket} from '../../test/sockets.js';
+import {createSocket} from './client.js';
 
 // Two connections are reserved for polls, and the Socket.IO adapter holds a third.
 function startServerWithOneFreeConnection() {
@@ -62,6 +64,15 @@ describe('after PostgreSQL has dropped every connection', () => {
     await expect
       .poll(() => createOrder(courier.zoneId).then(() => messages), {interval: 200})
       .toContainEqual({type: 'offers_changed'});
+  });
+});
+
+describe('a connection that stops responding', () => {
+  it('fails its query after the socket timeout', async () => {
+    const pool = new pg.Pool({connectionString: server.context.config.DATABASE_URL, stream: () => createSocket(500)});
+    onTestFinished(() => pool.end());
+
+    await expect(pool.query('select pg_sleep(5)')).rejects.toThrow('PostgreSQL sent no data for 500 ms');
   });
 });
 

@@ -1,3 +1,4 @@
+import {Socket} from 'node:net';
 import {drizzle, type NodePgDatabase, type NodePgQueryResultHKT} from 'drizzle-orm/node-postgres';
 import type {PgDatabase} from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -5,6 +6,8 @@ import type {Logger} from 'pino';
 import type {Config} from '../config.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Longer than any healthy connection is silent: the job worker's listener is notified every minute.
+const SOCKET_TIMEOUT_MS = 70_000;
 // One connection for the session loader and one for the poll loader.
 const POLL_POOL_SIZE = 2;
 // A loader runs one batch at a time, so a connection that stops responding would block every courier.
@@ -49,11 +52,17 @@ export function createPool(poolConfig: pg.PoolConfig, logger: Logger, settings =
   const pool = new pg.Pool({
     ...poolConfig,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    stream: () => createSocket(SOCKET_TIMEOUT_MS),
     // The pool calls this once for each new connection, before its first use.
     verify: (client, done) => client.query(settings, done),
   });
   return pool.on('error', logError).on('connect', client => client.on('error', logError));
+}
+
+/** After a failover, a connection can stop responding without closing, and TCP takes 15 minutes to detect that. */
+export function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy(new Error(`PostgreSQL sent no data for ${timeoutMs} ms`)));
 }
 
 /** Runs `callback` on a connection of its own, outside any pool. */
