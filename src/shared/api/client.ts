@@ -29,7 +29,7 @@ export function createCourierApi(
     adapter: repeatOutdatedReads(httpAdapter),
     baseURL: config.apiUrl,
     timeout: JSON_TIMEOUT_MS,
-    headers: credentials && {Authorization: `Bearer ${credentials.token}`},
+    headers: {Accept: 'application/json', Authorization: credentials && `Bearer ${credentials.token}`},
     signal: credentials?.signal,
   });
 
