@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {desc, eq} from 'drizzle-orm';
 import type {Context} from '../src/context.js';
 import {emergencyAlerts, type CourierRow, type OrderRow} from '../src/db/schema/index.js';
-import {acknowledgeEmergency} from '../src/features/emergencies/service.js';
+import {acknowledgeAlert} from '../src/features/emergencies/service.js';
 import {cancelOrder, createOrder} from '../src/features/orders/admin-service.js';
 import {findCurrentOrder} from '../src/features/orders/queries.js';
 import {createShift, deleteShift} from '../src/features/shifts/admin-service.js';
@@ -71,5 +71,5 @@ export async function acknowledgeLatestAlert(context: Context, courier: Courier)
     .where(eq(emergencyAlerts.courierId, courier.id))
     .orderBy(desc(emergencyAlerts.sequence))
     .limit(1);
-  await acknowledgeEmergency(context, requireFound(alert, 'An emergency alert').id);
+  await acknowledgeAlert(context, requireFound(alert, 'An emergency alert').id);
 }

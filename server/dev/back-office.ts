@@ -11,11 +11,11 @@ const SIMULATION_INTERVAL_MS = 3_000;
 
 /** Keeps an offer open for every test login that is on duty and has no order. */
 export function startSimulatedBackOffice(context: Context): Stoppable {
-  async function simulate(): Promise<void> {
-    await cancelUnclaimedOrders(context);
+  async function runSimulationStep(): Promise<void> {
+    await cancelUnassignedOrders(context);
     await createOrdersForIdleCouriers(context);
   }
-  return startInterval(SIMULATION_INTERVAL_MS, simulate, error =>
+  return startInterval(SIMULATION_INTERVAL_MS, runSimulationStep, error =>
     context.logger.error({error}, 'Back-office simulation failed'),
   );
 }
@@ -30,19 +30,19 @@ async function createOrdersForIdleCouriers(context: Context): Promise<void> {
 }
 
 // Only the sample stores' orders are cancelled, so an order that a developer creates through the API stays.
-async function cancelUnclaimedOrders(context: Context): Promise<void> {
+async function cancelUnassignedOrders(context: Context): Promise<void> {
   const {db} = context;
   const storePhones = STORES.map(store => store.storePhone);
   const pendingOffers = db
     .select()
     .from(offers)
     .where(and(eq(offers.orderId, orders.id), isOfferPending));
-  const unclaimedOrders = await db
+  const unassignedOrders = await db
     .select({id: orders.id})
     .from(orders)
     .where(and(isOrderUnassigned, inArray(orders.storePhone, storePhones), notExists(pendingOffers)));
 
-  for (const order of unclaimedOrders) {
+  for (const order of unassignedOrders) {
     await cancelOrder(context, order.id);
   }
 }

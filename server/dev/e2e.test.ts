@@ -6,12 +6,12 @@ import {queryRows} from '../test/server.js';
 import {DEV_ENVIRONMENT} from './config.js';
 
 async function startE2eServer() {
-  const {waitForOutput, terminate} = spawnEntryPoint('dev/e2e.ts', {
+  const {waitForOutput, terminateProcess} = spawnEntryPoint('dev/e2e.ts', {
     DATABASE_URL: DEV_ENVIRONMENT.DATABASE_URL,
     PORT: '0',
   });
   const client = createClient(DEV_ENVIRONMENT.ADMIN_API_KEY, await waitForOutput(/(http:\S+)/));
-  return {client, terminate, databaseName: await waitForOutput(/(wardiya_e2e_\w+)/)};
+  return {client, terminateProcess, databaseName: await waitForOutput(/(wardiya_e2e_\w+)/)};
 }
 
 describe('the end-to-end server', () => {
@@ -29,9 +29,9 @@ describe('the end-to-end server', () => {
   });
 
   it('drops its database on SIGTERM', async () => {
-    const {databaseName, terminate} = await startE2eServer();
+    const {databaseName, terminateProcess} = await startE2eServer();
 
-    await terminate();
+    await terminateProcess();
 
     expect(await queryRows('select from pg_database where datname = $1', [databaseName])).toEqual([]);
   });

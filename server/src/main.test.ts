@@ -53,7 +53,7 @@ describe('the production process', () => {
     const [main, courier] = await Promise.all([startMain(), createCourierOnShift()]);
     await connectSocket(courier, main.url);
 
-    await main.terminate();
+    await main.terminateProcess();
 
     expect(await main.exitCode).toBe(0);
   });

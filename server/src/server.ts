@@ -40,7 +40,7 @@ export async function startServer(
   sockets.attach(httpServer, auth => authenticateSocket(context, auth));
   await once(httpServer.listen(config.PORT, config.HOST, MAX_PENDING_CONNECTIONS), 'listening');
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     // A connection that is busy when the server closes would otherwise stay open after its response.
     const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
     await sockets.closeWithHttpServer();
@@ -50,5 +50,5 @@ export async function startServer(
 
   // address() has another type only for a Unix socket or before the server listens.
   const {port} = httpServer.address() as AddressInfo;
-  return {context, port, stop};
+  return {context, port, stop: stopServer};
 }

@@ -4,18 +4,18 @@ import {DEV_ENVIRONMENT} from '../dev/config.js';
 import {server} from './server.js';
 
 export function createClient(token?: string, baseUrl?: string) {
-  function send(method: 'get' | 'post' | 'patch' | 'delete', path: string, body?: object) {
+  function sendRequest(method: 'get' | 'post' | 'patch' | 'delete', path: string, body?: object) {
     const pendingRequest = request(baseUrl ?? server.url)[method](path);
     return pendingRequest.set(token ? {Authorization: `Bearer ${token}`} : {}).send(body);
   }
   return {
-    send,
-    get: (path: string) => send('get', path),
-    post: (path: string, body?: object) => send('post', path, body),
-    patch: (path: string, body?: object) => send('patch', path, body),
-    delete: (path: string) => send('delete', path),
+    sendRequest,
+    get: (path: string) => sendRequest('get', path),
+    post: (path: string, body?: object) => sendRequest('post', path, body),
+    patch: (path: string, body?: object) => sendRequest('patch', path, body),
+    delete: (path: string) => sendRequest('delete', path),
     /** Returns the body of a GET request that must succeed. */
-    getBody: async (path: string, query = {}) => (await send('get', path).query(query).expect(200)).body,
+    getBody: async (path: string, query = {}) => (await sendRequest('get', path).query(query).expect(200)).body,
   };
 }
 

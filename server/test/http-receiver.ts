@@ -13,8 +13,8 @@ export async function startHttpReceiver(status = 200) {
     requests.push({method: request.method, query, headers: request.headers, body: await text(request)});
     response.writeHead(receiver.status, {Connection: 'close'}).end();
   });
-  const listen = (port: number) => once(httpServer.listen(port, '127.0.0.1'), 'listening');
-  await listen(0);
+  const listenOnPort = (port: number) => once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  await listenOnPort(0);
 
   const {port} = httpServer.address();
   const receiver = {
@@ -22,7 +22,7 @@ export async function startHttpReceiver(status = 200) {
     status,
     requests,
     stop: () => new Promise<void>(resolve => httpServer.close(() => resolve())),
-    restart: () => listen(port),
+    restart: () => listenOnPort(port),
   };
   onTestFinished(receiver.stop);
   return receiver;

@@ -28,11 +28,11 @@ export function spawnEntryPoint(filePath: string, environment: NodeJS.ProcessEnv
   child.stdout.on('data', chunk => (output.stdout += chunk));
   child.stderr.on('data', chunk => (output.stderr += chunk));
 
-  async function terminate() {
+  async function terminateProcess() {
     child.kill('SIGTERM');
     await exitCode;
   }
-  onTestFinished(terminate);
+  onTestFinished(terminateProcess);
 
   /** Returns the first capture group once `pattern` matches the standard output. */
   async function waitForOutput(pattern: RegExp) {
@@ -40,5 +40,5 @@ export function spawnEntryPoint(filePath: string, environment: NodeJS.ProcessEnv
     return output.stdout.match(pattern)[1];
   }
 
-  return {output, exitCode, terminate, waitForOutput};
+  return {output, exitCode, terminateProcess, waitForOutput};
 }

@@ -46,7 +46,7 @@ function recordPings({account, body}: RouteRequest<PingsRequest>): void {
   account.pings.push(...body.pings);
 }
 
-function raiseEmergency({account, body}: RouteRequest<EmergencyRequest>): EmergencyAlert {
+function raiseAlert({account, body}: RouteRequest<EmergencyRequest>): EmergencyAlert {
   if (!account.alerts.some(alert => alert.id === body.id)) {
     account.alerts.push({
       id: body.id,
@@ -70,5 +70,5 @@ export const shiftRoutes = {
   'POST /shifts/:id/break': setBreak,
   'POST /shifts/:id/end': endShift,
   'POST /pings': recordPings,
-  'POST /emergency': raiseEmergency,
+  'POST /emergency': raiseAlert,
 };

@@ -42,14 +42,14 @@ interface RouteDefinition<Caller, Params, Query, Body, Result> extends RouteCont
 }
 
 export interface Route extends RouteContract {
-  serve(context: Context, request: Request, response: Response): Promise<void>;
+  serveRequest(context: Context, request: Request, response: Response): Promise<void>;
 }
 
 /** One definition provides a route's validation, its handler's types and its OpenAPI operation. */
 export function defineRoute<Caller, Params, Query, Body, Result>(
   definition: RouteDefinition<Caller, Params, Query, Body, Result>,
 ): Route {
-  async function serve(context: Context, request: Request, response: Response): Promise<void> {
+  async function serveRequest(context: Context, request: Request, response: Response): Promise<void> {
     const {access, fileField} = definition;
     const caller = await access.authenticate(context, request);
     const body: unknown = fileField ? await readMultipartBody(request, response, fileField) : request.body;
@@ -61,14 +61,14 @@ export function defineRoute<Caller, Params, Query, Body, Result>(
     });
     definition.response.send(response, result);
   }
-  return {...definition, serve};
+  return {...definition, serveRequest};
 }
 
 export function createRouter(context: Context, routes: Route[]): Router {
   const router = express.Router();
   for (const route of routes) {
     const parsers = route.body && !route.fileField ? [express.json({limit: route.access.maxJsonSize})] : [];
-    router[route.method](route.path, ...parsers, (request, response) => route.serve(context, request, response));
+    router[route.method](route.path, ...parsers, (request, response) => route.serveRequest(context, request, response));
   }
   return router;
 }

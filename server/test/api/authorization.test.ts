@@ -32,7 +32,7 @@ const adminRoutes = protectedRoutes.filter(([, path]) => path.startsWith('/admin
 const courierRoutes = protectedRoutes.filter(([, path]) => !path.startsWith('/admin/'));
 
 function callRoute(client, method, path) {
-  return client.send(method, path.replace(':id', randomUUID()));
+  return client.sendRequest(method, path.replace(':id', randomUUID()));
 }
 
 describe('credentials', () => {

@@ -1,13 +1,13 @@
 import {sql} from 'drizzle-orm';
 import {index, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {sequenceNumber, timestamptz} from './columns.js';
+import {createSequenceColumn, createTimestampColumn} from './columns.js';
 import {courierStatus, navigationApp, vehicle} from './enums.js';
 
 export const couriers = pgTable(
   'couriers',
   {
     id: uuid().primaryKey(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     authUserId: text()
       .notNull()
       .unique('couriers_auth_user_id_unique')
@@ -18,7 +18,7 @@ export const couriers = pgTable(
     status: courierStatus().notNull().default('active'),
     preferredNav: navigationApp().notNull().default('google'),
     pushToken: text(),
-    createdAt: timestamptz().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   table => [index('couriers_by_sequence').on(table.sequence)],
 );
@@ -28,7 +28,7 @@ export const sessions = pgTable('sessions', {
     .primaryKey()
     .references(() => couriers.authUserId),
   tokenHash: text().notNull().unique('sessions_token_hash_unique'),
-  expiresAt: timestamptz().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 export const signInCodes = pgTable(
@@ -39,7 +39,7 @@ export const signInCodes = pgTable(
       .notNull()
       .references(() => couriers.id),
     codeHmac: text().notNull(),
-    expiresAt: timestamptz().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   table => [index('sign_in_codes_by_courier').on(table.courierId)],
 );

@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {doublePrecision, index, pgTable, uuid} from 'drizzle-orm/pg-core';
-import {sequenceNumber, timestamptz} from './columns.js';
+import {createSequenceColumn, createTimestampColumn} from './columns.js';
 import {couriers} from './couriers.js';
 import {orders} from './orders.js';
 import {shifts} from './shifts.js';
@@ -12,7 +12,7 @@ export const emergencyAlerts = pgTable(
   'emergency_alerts',
   {
     id: uuid().primaryKey(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     courierId: uuid()
       .notNull()
       .references(() => couriers.id),
@@ -22,10 +22,10 @@ export const emergencyAlerts = pgTable(
     orderId: uuid().references(() => orders.id),
     lat: doublePrecision(),
     lng: doublePrecision(),
-    occurredAt: timestamptz('at').notNull(),
-    createdAt: timestamptz().notNull(),
-    acknowledgedAt: timestamptz(),
-    escalatedAt: timestamptz(),
+    occurredAt: createTimestampColumn('at').notNull(),
+    createdAt: createTimestampColumn().notNull(),
+    acknowledgedAt: createTimestampColumn(),
+    escalatedAt: createTimestampColumn(),
   },
   table => [
     index('emergency_alerts_unhandled_by_time').on(table.createdAt).where(isAlertUnhandled),

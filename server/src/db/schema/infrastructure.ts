@@ -1,5 +1,5 @@
 import {bigint, bigserial, customType, integer, pgTable, primaryKey, text, uuid, varchar} from 'drizzle-orm/pg-core';
-import {timestamptz} from './columns.js';
+import {createTimestampColumn} from './columns.js';
 
 const bytea = customType<{data: Buffer}>({dataType: () => 'bytea'});
 
@@ -24,6 +24,6 @@ export const rateLimits = pgTable('rate_limits', {
 /** The Socket.IO PostgreSQL adapter defines this table, for messages that exceed the size limit of NOTIFY. */
 export const socketIoAttachments = pgTable('socket_io_attachments', {
   id: bigserial({mode: 'number'}).primaryKey(),
-  createdAt: timestamptz().defaultNow(),
+  createdAt: createTimestampColumn().defaultNow(),
   payload: bytea(),
 });

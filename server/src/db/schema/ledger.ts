@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {boolean, check, index, integer, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
-import {currencyCode, sequenceNumber, timestamptz} from './columns.js';
+import {createCurrencyColumn, createSequenceColumn, createTimestampColumn} from './columns.js';
 import {couriers} from './couriers.js';
 import {ledgerEntryKind} from './enums.js';
 import {orders} from './orders.js';
@@ -10,17 +10,17 @@ export const ledgerEntries = pgTable(
   'ledger_entries',
   {
     id: uuid().primaryKey().defaultRandom(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     courierId: uuid()
       .notNull()
       .references(() => couriers.id),
     orderId: uuid().references(() => orders.id),
     kind: ledgerEntryKind().notNull(),
     amount: integer().notNull(),
-    currency: currencyCode().notNull(),
+    currency: createCurrencyColumn().notNull(),
     isManual: boolean().notNull().default(false),
     note: text(),
-    occurredAt: timestamptz('at').notNull(),
+    occurredAt: createTimestampColumn('at').notNull(),
   },
   table => [
     uniqueIndex('ledger_entries_one_automatic_per_order_and_kind')

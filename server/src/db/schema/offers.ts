@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {index, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
-import {timestamptz} from './columns.js';
+import {createTimestampColumn} from './columns.js';
 import {couriers} from './couriers.js';
 import {declineReason, offerResponse} from './enums.js';
 import {orders} from './orders.js';
@@ -18,7 +18,7 @@ export const offers = pgTable(
     courierId: uuid()
       .notNull()
       .references(() => couriers.id),
-    expiresAt: timestamptz().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
     response: offerResponse().notNull().default('pending'),
     declineReason: declineReason(),
     declineNote: text(),

@@ -11,7 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {currencyCode, sequenceNumber, timestamptz} from './columns.js';
+import {createCurrencyColumn, createSequenceColumn, createTimestampColumn} from './columns.js';
 import {couriers} from './couriers.js';
 import {lateSubmissionKind, orderState, vehicle} from './enums.js';
 import {shifts} from './shifts.js';
@@ -25,7 +25,7 @@ export const orders = pgTable(
   'orders',
   {
     id: uuid().primaryKey(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     zoneId: uuid()
       .notNull()
       .references(() => zones.id),
@@ -42,15 +42,15 @@ export const orders = pgTable(
     customerLng: doublePrecision().notNull(),
     payStoreAmount: integer().notNull(),
     collectCustomerAmount: integer().notNull(),
-    currency: currencyCode().notNull(),
+    currency: createCurrencyColumn().notNull(),
     fee: integer().notNull(),
     transportMode: vehicle().notNull(),
     state: orderState().notNull().default('offered'),
     proofPhotoKey: text(),
-    deliveredAt: timestamptz(),
-    reportedUnassignedAt: timestamptz(),
-    createdAt: timestamptz().notNull(),
-    updatedAt: timestamptz().notNull(),
+    deliveredAt: createTimestampColumn(),
+    reportedUnassignedAt: createTimestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   table => [
     uniqueIndex('orders_one_in_progress_per_courier').on(table.courierId).where(isOrderInProgress),
@@ -74,13 +74,13 @@ export const orderEvents = pgTable(
   'order_events',
   {
     id: uuid().primaryKey().defaultRandom(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     orderId: uuid()
       .notNull()
       .references(() => orders.id),
     fromState: orderState().notNull(),
     toState: orderState().notNull(),
-    occurredAt: timestamptz('at').notNull(),
+    occurredAt: createTimestampColumn('at').notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     distanceToStoreM: integer(),
@@ -97,8 +97,8 @@ export const lateSubmissions = pgTable(
       .notNull()
       .references(() => orders.id),
     kind: lateSubmissionKind().notNull(),
-    occurredAt: timestamptz('at').notNull(),
-    receivedAt: timestamptz().notNull(),
+    occurredAt: createTimestampColumn('at').notNull(),
+    receivedAt: createTimestampColumn().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
     proofPhotoKey: text(),

@@ -1,6 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {check, date, doublePrecision, index, pgTable, primaryKey, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
-import {sequenceNumber, timestamptz} from './columns.js';
+import {createSequenceColumn, createTimestampColumn} from './columns.js';
 import {couriers} from './couriers.js';
 import {shiftState} from './enums.js';
 
@@ -13,17 +13,17 @@ export const shifts = pgTable(
   'shifts',
   {
     id: uuid().primaryKey(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     courierId: uuid()
       .notNull()
       .references(() => couriers.id),
     date: date().notNull(),
-    plannedStart: timestamptz().notNull(),
-    plannedEnd: timestamptz().notNull(),
+    plannedStart: createTimestampColumn().notNull(),
+    plannedEnd: createTimestampColumn().notNull(),
     zoneIds: uuid().array().notNull(),
     state: shiftState().notNull().default('scheduled'),
-    actualStart: timestamptz(),
-    actualEnd: timestamptz(),
+    actualStart: createTimestampColumn(),
+    actualEnd: createTimestampColumn(),
   },
   table => [
     uniqueIndex('shifts_one_running_per_courier').on(table.courierId).where(isShiftRunning),
@@ -43,8 +43,8 @@ export const breaks = pgTable(
     shiftId: uuid()
       .notNull()
       .references(() => shifts.id),
-    startedAt: timestamptz().notNull(),
-    endedAt: timestamptz(),
+    startedAt: createTimestampColumn().notNull(),
+    endedAt: createTimestampColumn(),
   },
   table => [
     uniqueIndex('breaks_one_open_per_shift')
@@ -65,7 +65,7 @@ export const locationPings = pgTable(
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
     accuracyM: doublePrecision().notNull(),
-    occurredAt: timestamptz('at').notNull(),
+    occurredAt: createTimestampColumn('at').notNull(),
   },
   table => [
     primaryKey({columns: [table.courierId, table.occurredAt]}),

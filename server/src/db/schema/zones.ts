@@ -1,5 +1,5 @@
 import {index, jsonb, pgTable, text, uuid} from 'drizzle-orm/pg-core';
-import {sequenceNumber} from './columns.js';
+import {createSequenceColumn} from './columns.js';
 
 type LinearRing = number[][];
 type ZonePolygon = {type: 'Polygon'; coordinates: LinearRing[]} | {type: 'MultiPolygon'; coordinates: LinearRing[][]};
@@ -8,7 +8,7 @@ export const zones = pgTable(
   'zones',
   {
     id: uuid().primaryKey(),
-    sequence: sequenceNumber(),
+    sequence: createSequenceColumn(),
     name: text().notNull(),
     polygon: jsonb().$type<ZonePolygon>().notNull(),
   },

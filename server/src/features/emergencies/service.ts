@@ -14,11 +14,7 @@ import {getCourierShift} from '../shifts/queries.js';
 import type {EmergencyAlert, EmergencyRequest} from './schemas.js';
 
 /** Accepts an alert in any state of its shift, and takes no lock that could delay it. */
-export function raiseEmergency(
-  context: Context,
-  courierId: string,
-  request: EmergencyRequest,
-): Promise<EmergencyAlert> {
+export function raiseAlert(context: Context, courierId: string, request: EmergencyRequest): Promise<EmergencyAlert> {
   return runTransaction(context, async scope => {
     const newAlert = await insertAlert(scope, courierId, request);
     if (newAlert) {
@@ -34,11 +30,11 @@ export function raiseEmergency(
   });
 }
 
-export function listEmergencies({db}: Context, query: PageQuery): Promise<Page<EmergencyAlert>> {
+export function listAlerts({db}: Context, query: PageQuery): Promise<Page<EmergencyAlert>> {
   return selectPage(db, emergencyAlerts, query);
 }
 
-export async function acknowledgeEmergency({db, clock, push}: Context, alertId: string): Promise<EmergencyAlert> {
+export async function acknowledgeAlert({db, clock, push}: Context, alertId: string): Promise<EmergencyAlert> {
   const [row] = await db
     .update(emergencyAlerts)
     .set({acknowledgedAt: sql`coalesce(${emergencyAlerts.acknowledgedAt}, ${clock.now()})`})

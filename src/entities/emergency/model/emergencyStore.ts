@@ -54,7 +54,7 @@ export async function loadEmergencyStore({api, clock, courierId, persistence}: D
     }
     await changeUnsentAlert(request.id, {lastAttemptAt: clock.getNow()});
     try {
-      await api.raiseEmergency(request);
+      await api.raiseAlert(request);
       await changeUnsentAlert(request.id, {status: 'sent'});
     } catch {
       await changeUnsentAlert(request.id, {status: 'unsent'});
