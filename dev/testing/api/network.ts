@@ -37,14 +37,16 @@ function parseRequest(config: InternalAxiosRequestConfig): ApiRequest {
 /** Rejects, as XMLHttpRequest does, if the request times out or is aborted first. */
 function waitForTransfer(config: InternalAxiosRequestConfig, durationMs: number): Promise<void> {
   const timeoutMs = config.timeout || Infinity;
-  return new Promise((resolve, reject) => {
+  let handleAbort: () => void;
+  return new Promise<void>((resolve, reject) => {
     if (durationMs < timeoutMs) {
       setTimeout(resolve, durationMs);
     } else if (timeoutMs < Infinity) {
       setTimeout(() => reject(new AxiosError('Timeout exceeded', AxiosError.ECONNABORTED, config)), timeoutMs);
     }
-    config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
-  });
+    handleAbort = () => reject(new CanceledError());
+    config.signal?.addEventListener?.('abort', handleAbort);
+  }).finally(() => config.signal?.removeEventListener?.('abort', handleAbort));
 }
 
 /** Connects an axios adapter to `handleRequest`, with the faults of a mobile network. */
