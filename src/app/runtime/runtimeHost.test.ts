@@ -1,10 +1,13 @@
 import {
   advanceTime,
+  buildErrorResponse,
   launchOnOrder,
   launchOnShift,
+  launchSignedOut,
   MAX_RETRY_DELAY_MS,
   pressAfterLock,
   raiseAlert,
+  signIn,
 } from '../../../dev/testing';
 
 describe('after Android destroys the activity', () => {
@@ -67,4 +70,15 @@ describe('a new activity in the same process', () => {
 
     expect(services.display.isKeepAwakeEnabled()).toBe(true);
   });
+});
+
+it('stops a runtime whose session ends while it loads', async () => {
+  const {services, network, account} = await launchSignedOut();
+  const unsubscribeFromPush = jest.fn();
+  jest.spyOn(services.push, 'onMessage').mockReturnValue(unsubscribeFromPush);
+  network.failNextRequest('GET /shifts/today', buildErrorResponse(401, 'unauthenticated'));
+
+  await signIn(account);
+
+  expect(unsubscribeFromPush).toHaveBeenCalledTimes(1);
 });

@@ -46,6 +46,10 @@ function createRuntimeCache<Runtime extends {startRuntime: () => Unsubscribe}>()
     try {
       const runtime = await loadRuntime();
       unsubscribe = runtime.startRuntime();
+      const wasStoppedWhileLoading = runtimePromise === null;
+      if (wasStoppedWhileLoading) {
+        stopRuntime();
+      }
       return runtime;
     } catch (error) {
       runtimePromise = null;
